@@ -1,0 +1,46 @@
+import pg from 'pg';
+import { PARSERS, createAdapter } from './adapter.js';
+
+const types = {
+  getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
+};
+
+const connectionOver = (client) => ({
+  run: (statement, values) =>
+    client.query(typeof statement === 'string' ? statement : { ...statement }, values),
+  script: async (sql) => [await client.query(sql)].flat().at(-1),
+});
+
+export function openPostgres(connectionString, { log, poolSize = 10 }) {
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: poolSize,
+    connectionTimeoutMillis: 8000,
+    options: '-c jit=off -c timezone=UTC',
+  });
+  // A dropped connection fails its own query. Without these handlers it also ends the process.
+  pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return createAdapter({
+    ...connectionOver(pool),
+    pool,
+    close: () => pool.end(),
+    async transaction(work) {
+      const client = await pool.connect();
+      let broken;
+      try {
+        await client.query('begin');
+        const result = await work(connectionOver(client));
+        await client.query('commit');
+        return result;
+      } catch (error) {
+        await client.query('rollback').catch((rollbackError) => (broken = rollbackError));
+        throw error;
+      } finally {
+        client.release(broken);
+      }
+    },
+  });
+}
