@@ -1,7 +1,23 @@
 import { MAX_PRICE_ORE, MIN_PAID_PRICE_ORE } from '../price.js';
 import { MINUTES_PER_DAY } from '../time.js';
+import { readPriceOre } from '../typed.js';
 import { heightCm, lengthCm } from './account.js';
-import { calendarDate, flag, id, instant, integer, list, point, record, text } from './fields.js';
+import {
+  calendarDate,
+  flag,
+  id,
+  instant,
+  integer,
+  list,
+  point,
+  record,
+  text,
+  typed,
+} from './fields.js';
+
+export const MAX_PHOTOS = 6;
+export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
+export const MAX_PHOTO_PIXELS = 50_000_000;
 
 const windowSchema = record({
   weekday: integer(0, 6).required(),
@@ -15,23 +31,43 @@ const periodSchema = record({ start: instant().required(), end: instant().requir
   (period) => !(period?.end <= period?.start),
 );
 
+const priceOre = () =>
+  integer(0, MAX_PRICE_ORE)
+    .required()
+    .test('chargeable', 'price_too_low', (ore) => !(ore > 0 && ore < MIN_PAID_PRICE_ORE));
+
+const note = (maxLength) => text(maxLength).transform((value) => (value === null ? '' : value));
+
 export const spaceSchema = record({
   marketplaceId: id().required(),
   title: text(80).required(),
   address: text(200).required(),
   location: point().required(),
-  rules: text(1000),
-  accessNote: text(500),
+  rules: note(1000),
+  accessNote: note(500),
   maxLengthCm: lengthCm().nullable(),
   maxHeightCm: heightCm().nullable(),
   hasCharger: flag(),
-  priceOrePerHour: integer(0, MAX_PRICE_ORE)
-    .required()
-    .test('chargeable', 'price_too_low', (ore) => !(ore > 0 && ore < MIN_PAID_PRICE_ORE)),
+  priceOrePerHour: priceOre(),
   instantBook: flag().required(),
   cancellationHours: integer(0, 720).required(),
   active: flag(),
   windows: list(windowSchema.required(), 100),
   blockedDates: list(calendarDate().required(), 1000),
   openPeriods: list(periodSchema.required(), 100),
+  photos: list(text(200).required(), MAX_PHOTOS),
+});
+
+export const spaceChangeSchema = spaceSchema.partial().shape({ version: integer(1, 2 ** 31 - 1) });
+
+/** The form takes the price in kroner, as typed. */
+export const spaceFormSchema = spaceSchema.shape({
+  priceOrePerHour: typed(readPriceOre, priceOre()),
+});
+
+export const rangeSchema = record({
+  from: instant().required(),
+  to: instant()
+    .required()
+    .test('order', 'before_start', (to, { parent }) => !(to <= parent.from)),
 });

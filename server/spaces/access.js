@@ -1,4 +1,4 @@
-import { found } from '../../domain/refusal.js';
+import { Refusal, found } from '../../domain/refusal.js';
 
 /**
  * A space with its marketplace's name and fee, and with `hiddenReason` and `isOffered` as they
@@ -14,6 +14,13 @@ export async function visibleSpace(db, viewerId, spaceId) {
     [viewerId, spaceId],
   );
   return found(space);
+}
+
+/** As `visibleSpace`, for the owner alone. */
+export async function ownSpace(db, userId, spaceId) {
+  const space = await visibleSpace(db, userId, spaceId);
+  if (space.ownerId !== userId) throw new Refusal('forbidden', 'only its owner may do that');
+  return space;
 }
 
 /** Whatever sells or edits a space's hours takes this lock first, and reads afterwards. */

@@ -28,3 +28,17 @@ create table spaces (
 );
 create index on spaces (owner_id, seq);
 create index on spaces (marketplace_id, seq);
+
+-- A photo without a space is an upload that waits for its form to be saved.
+create table space_photos (
+  id uuid primary key default gen_random_uuid(),
+  seq bigint generated always as identity,
+  owner_id uuid not null references users,
+  space_id uuid references spaces,
+  image bytea not null,
+  thumb bytea not null,
+  created_at timestamptz not null
+);
+create index on space_photos (owner_id, seq);
+create index on space_photos (space_id);
+create index on space_photos (created_at) where space_id is null;
