@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createProduct } from '../server/app.js';
 import { migrate } from '../server/db/migrate.js';
+import { listen } from '../server/listen.js';
 import { DEFAULT_SETTINGS } from '../server/settings.js';
 import { createDemoClock } from './clock.js';
 import { demoControls } from './controls.js';
@@ -14,25 +13,37 @@ const DEMO_LIMITS = {
   writesPerMinute: 120_000,
 };
 
-/** The real server with the Stripe stand-in, a clock that can be stopped and the /demo routes. */
+export const demoSettings = (standIn, publicUrl) => ({
+  ...DEFAULT_SETTINGS,
+  mode: 'demo',
+  payments: 'standin',
+  stripe: standIn.settings,
+  publicUrl,
+  limits: DEMO_LIMITS,
+});
+
+/**
+ * The real server with the Stripe stand-in, a clock that can be stopped and the /demo routes.
+ * With `lanAddress` it is open to the local network, and its links use that address.
+ */
 export async function startDemo(options) {
-  const { db, log, port = 0, host = '127.0.0.1', dataDir, standInUrl, mailer = null } = options;
+  const { db, log, port = 0, lanAddress, dataDir, standInUrl, mailer = null } = options;
   await migrate(db, 'demo');
   const clock = createDemoClock();
   const standIn = await connectStandIn({ dataDir, clock, url: standInUrl });
 
-  const httpServer = createServer().listen(port, host);
-  await once(httpServer, 'listening');
-  const url = `http://127.0.0.1:${httpServer.address().port}`;
+  const httpServer = await listen(port, lanAddress ? '0.0.0.0' : '127.0.0.1');
+  const urlOn = (host) => `http://${host}:${httpServer.address().port}`;
+  const url = urlOn('127.0.0.1');
 
   const settings = {
-    ...DEFAULT_SETTINGS,
-    mode: 'demo',
-    payments: 'standin',
-    stripe: standIn.settings,
-    publicUrl: url,
-    limits: DEMO_LIMITS,
+    ...demoSettings(standIn, lanAddress ? urlOn(lanAddress) : url),
     ...options.settings,
+    redirectUris: [
+      `${url}/auth`,
+      `${urlOn('localhost')}/auth`,
+      ...(options.settings?.redirectUris ?? []),
+    ],
   };
   const product = createProduct({ db, clock, stripe: standIn.client, mailer, settings, log });
   product.attach(httpServer, [demoControls(product, standIn), ...standIn.routes]);

@@ -4,12 +4,16 @@ export const DEFAULT_SETTINGS = {
   payments: 'off',
   stripe: { publishableKey: null, webhookSecret: null, accountWebhookSecret: null },
   publicUrl: null,
+  /** Where sign-in may return to, besides the phone app and the web app at `publicUrl`. */
+  redirectUris: [],
+  /** Offered in one tap on the sign-in page: `{role, name, email, password}`. */
+  sampleAccounts: [],
   webDir: null,
   trustProxy: false,
   tileUrl: null,
   tileCredit: null,
   operator: { name: null, email: null },
-  limits: { readsPerMinute: 1200, writesPerMinute: 240 },
+  limits: { readsPerMinute: 1200, writesPerMinute: 240, signInsPerAddress: 300 },
 };
 
 /** What the app needs to know of this deployment, before anyone signs in. */
