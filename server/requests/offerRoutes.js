@@ -1,0 +1,79 @@
+import { Refusal } from '../../domain/refusal.js';
+import { parse } from '../../domain/schemas/fields.js';
+import { offerQuerySchema, offerSchema } from '../../domain/schemas/request.js';
+import { requireProfile } from '../accounts/index.js';
+import { listPage } from '../http/paging.js';
+import { createRouter } from '../http/router.js';
+import {
+  amountsOf,
+  insertOffer,
+  listCandidateSpaces,
+  listOffers,
+  lockOffer,
+  readOffer,
+  requireSent,
+} from './offers.js';
+import { presentCandidate, presentOffer } from './present.js';
+import { previewRequested, requireOpen, visibleRequest } from './requests.js';
+
+const key = { seq: 'integer' };
+
+export function offerRoutes({ db, clock, messages, notifications, lifecycle }) {
+  async function show(viewerId, offerId) {
+    const now = clock.now();
+    const offer = await readOffer(db, viewerId, offerId);
+    const shown = presentOffer(offer, viewerId, now);
+    if (shown.status !== 'sent') return { ...shown, obstacle: null };
+    const terms = { spaceId: offer.spaceId, amounts: amountsOf(offer), now };
+    const { obstacle = null } = await previewRequested(db, offer, terms);
+    return { ...shown, obstacle };
+  }
+
+  const endAs = (status, party) => async (req, res) => {
+    await db.tx(async (tx) => {
+      const offer = await lockOffer(tx, req.user.id, req.params.id);
+      if (offer[party] !== req.user.id) throw new Refusal('forbidden');
+      requireSent(offer, clock.now());
+      await lifecycle.endOffer(tx, offer.id, status);
+    });
+    res.json(await show(req.user.id, req.params.id));
+  };
+
+  return createRouter()
+    .get('/requests/:id/spaces', async (req, res) => {
+      const [ownerId, now] = [req.user.id, clock.now()];
+      const request = await visibleRequest(db, ownerId, req.params.id);
+      requireOpen(request, now);
+      const fetch = (limit, after) =>
+        listCandidateSpaces(db, { requestId: request.id, ownerId, limit, after });
+      const page = await listPage(req.query, { key, fetch });
+      const items = [];
+      for (const space of page.items) {
+        const preview = await previewRequested(db, request, { spaceId: space.id, now });
+        items.push(presentCandidate(space, { ...preview, request, ownerId, now }));
+      }
+      res.json({ ...page, items });
+    })
+    .post('/requests/:id/offers', async (req, res) => {
+      requireProfile(req.user);
+      const { spaceId } = parse(offerSchema, req.body);
+      const input = { requestId: req.params.id, ownerId: req.user.id, spaceId, now: clock.now() };
+      const offerId = await db.tx(async (tx) => {
+        const offer = await insertOffer(tx, messages, input);
+        notifications.notify(tx, [offer.driverId], 'offer:new', { offerId: offer.id });
+        return offer.id;
+      });
+      res.status(201).json(await show(req.user.id, offerId));
+    })
+    .get('/offers', async (req, res) => {
+      const filter = { ...parse(offerQuerySchema, req.query), now: clock.now() };
+      const fetch = (limit, before) => listOffers(db, req.user.id, { ...filter, limit, before });
+      const present = (offer) => presentOffer(offer, req.user.id, filter.now);
+      res.json(await listPage(req.query, { key, fetch, present }));
+    })
+    .get('/offers/:id', async (req, res) => {
+      res.json(await show(req.user.id, req.params.id));
+    })
+    .post('/offers/:id/decline', endAs('declined', 'driverId'))
+    .post('/offers/:id/withdraw', endAs('withdrawn', 'ownerId'));
+}
