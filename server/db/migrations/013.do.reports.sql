@@ -1,12 +1,27 @@
+-- The subject is the user reported, or the owner or sender of what was. A report without a
+-- marketplace is the operator's.
 create table reports (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
   reporter_id uuid not null references users,
+  subject_id uuid not null references users,
   marketplace_id uuid references marketplaces,
   target_type text not null check (target_type in ('user', 'space', 'message')),
   target_id uuid not null,
   reason text not null check (reason in ('spam', 'offensive', 'fraud', 'wrong_info', 'other')),
   text text not null default '',
   status text not null default 'open' check (status in ('open', 'resolved')),
+  resolved_at timestamptz,
+  resolved_by uuid references users,
   created_at timestamptz not null
 );
+create index on reports (marketplace_id, seq) where status = 'open';
+create index on reports (seq) where status = 'open';
+create index on reports (reporter_id, created_at);
+create index on reports (subject_id);
+
+-- Who may read and resolve each report, besides the operator.
+create view report_handlers as
+select r.id as report_id, a.user_id
+from reports r
+join marketplace_admins a on a.marketplace_id = r.marketplace_id and a.user_id <> r.subject_id;
