@@ -1,3 +1,3 @@
-export function createEarnings() {
-  return {};
-}
+import { earningsRoutes } from './routes.js';
+
+export const createEarnings = (services) => ({ api: earningsRoutes(services) });
