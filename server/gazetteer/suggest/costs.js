@@ -1,0 +1,23 @@
+/** What counts against a suggestion. The costs add up, and the lowest sum comes first. */
+export const COST = {
+  respelling: 0.1,
+  otherLetter: 0.2,
+  missingLetter: 0.4,
+  missingNumber: 0.6,
+  unfinished: 0.6,
+  laterWord: 0.7,
+  /** A name that a house number follows was meant to be whole. */
+  unfinishedBeforeNumber: 1.8,
+  typo: 2,
+  otherTown: 3.5,
+  unknownWords: 1,
+  /** For each tenfold of distance from the centre. */
+  distance: 0.35,
+  /** Taken off for each tenfold of addresses that a place holds. */
+  size: 0.06,
+  /** Taken off for a town, which is more often meant than a street that starts alike. */
+  town: 0.4,
+};
+
+/** Suggestions this much worse than the first are noise. */
+export const WORST_BEHIND_BEST = 2.5;
