@@ -7,6 +7,7 @@ import { freeFor } from './availability.js';
 import { calendarOf } from './calendar.js';
 import { spaceDetail } from './detail.js';
 import { createSpace, editSpace, removeByOwner, reviewEdit } from './edits.js';
+import { mySpaces } from './overview.js';
 
 function rangeOf(req) {
   const { from, to } = parse(rangeSchema, req.query);
@@ -50,6 +51,9 @@ export function spaceRoutes({ db, clock }) {
       const space = await visibleSpace(db, viewerId, req.params.id);
       const free = await freeFor(db, { space, viewerId, range: rangeOf(req), now: clock.now() });
       res.json({ free });
+    })
+    .get('/my-spaces', async (req, res) => {
+      res.json(await mySpaces(db, req.user.id, req.query, clock.now()));
     })
     .get('/my-spaces/:id/calendar', async (req, res) => {
       const space = await ownSpace(db, req.user.id, req.params.id);
