@@ -32,3 +32,24 @@ language sql stable as $$
       as in_reach
   ) reach
 $$;
+
+-- `is_offered` again, in the two halves that search keeps apart: a space is on offer to a user
+-- when it is listed, is public or in one of their marketplaces, and its owner is not blocked.
+create view listed_spaces as
+select s.id as space_id,
+  exists (select from usable_marketplaces(null) m where m.id = s.marketplace_id) as is_public
+from spaces s
+join space_states state on state.space_id = s.id
+where state.hidden_reason is null;
+
+create function viewer_reach(viewer uuid)
+returns table (marketplace_ids uuid[], blocked_ids uuid[])
+language sql stable as $$
+  select
+    array(
+      select m.id from memberships ms
+      join usable_marketplaces(viewer) m on m.id = ms.marketplace_id
+      where ms.user_id = viewer
+    ),
+    array(select other_id from blocked_pairs where user_id = viewer)
+$$;

@@ -1,0 +1,60 @@
+import { gapBetween, greatestGap, leastGap } from './sphere.js';
+
+const precedes = (cost, gap, seq, other) =>
+  cost !== other.cost ? cost < other.cost : gap !== other.gap ? gap < other.gap : seq < other.seq;
+
+function insertInOrder(hits, hit) {
+  let place = hits.length;
+  for (; place > 0 && precedes(hit.cost, hit.gap, hit.seq, hits[place - 1]); place -= 1) {
+    hits[place] = hits[place - 1];
+  }
+  hits[place] = hit;
+}
+
+/**
+ * The first `limit` listings that `takes` accepts within `reach` of `origin`, as hits
+ * `{cost, gap, seq, listing}` in that order of keys, past the key `after`. It tries the more
+ * promising side of each branch first, and leaves a node whose `best` fails `mayTake` or cannot
+ * beat the last hit. Without `costOf`, every cost is 0 and the order is by distance alone.
+ */
+export function walk(trees, { origin, reach, limit, after, costOf, mayTake, takes }) {
+  const hits = [];
+  const cost = costOf ?? (() => 0);
+  let bar = { cost: Infinity, gap: Infinity, seq: Infinity };
+
+  function consider(listing) {
+    const gap = gapBetween(origin, listing);
+    if (gap > reach) return;
+    const price = cost(listing);
+    const { seq } = listing;
+    if (!precedes(price, gap, seq, bar)) return;
+    if (after && precedes(price, gap, seq - 1, after)) return;
+    if (!takes(listing)) return;
+    if (hits.length === limit) hits.pop();
+    insertInOrder(hits, { cost: price, gap, seq, listing });
+    if (hits.length === limit) bar = hits[limit - 1];
+  }
+
+  const prospectOf = (node) => ({
+    cost: cost(node.best),
+    gap: leastGap(origin, node.box),
+    seq: 0,
+    node,
+  });
+
+  const wasPassed = (node) => after && !costOf && greatestGap(origin, node.box) < after.gap;
+
+  function visit({ cost: price, gap, node }) {
+    if (gap > reach || !precedes(price, gap, 0, bar)) return;
+    if (wasPassed(node) || !mayTake(node.best)) return;
+    if (node.listings) return node.listings.forEach(consider);
+    const first = prospectOf(node.children[0]);
+    const second = prospectOf(node.children[1]);
+    const inOrder = precedes(first.cost, first.gap, 0, second);
+    visit(inOrder ? first : second);
+    visit(inOrder ? second : first);
+  }
+
+  for (const tree of trees) visit(prospectOf(tree));
+  return hits;
+}
