@@ -5,16 +5,16 @@ import { requireProfile } from '../accounts/index.js';
 import { listPage } from '../http/paging.js';
 import { createRouter } from '../http/router.js';
 import {
-  amountsOf,
   insertOffer,
   listCandidateSpaces,
   listOffers,
   lockOffer,
+  obstacleTo,
   readOffer,
   requireSent,
 } from './offers.js';
 import { presentCandidate, presentOffer } from './present.js';
-import { previewRequested, requireOpen, visibleRequest } from './requests.js';
+import { requireOpen, visibleRequest } from './requests.js';
 
 const key = { seq: 'integer' };
 
@@ -23,9 +23,7 @@ export function offerRoutes({ db, clock, messages, notifications, lifecycle }) {
     const now = clock.now();
     const offer = await readOffer(db, viewerId, offerId);
     const shown = presentOffer(offer, viewerId, now);
-    if (shown.status !== 'sent') return { ...shown, obstacle: null };
-    const terms = { spaceId: offer.spaceId, amounts: amountsOf(offer), now };
-    const { obstacle = null } = await previewRequested(db, offer, terms);
+    const obstacle = shown.status === 'sent' ? await obstacleTo(db, offer, now) : null;
     return { ...shown, obstacle };
   }
 
@@ -45,14 +43,9 @@ export function offerRoutes({ db, clock, messages, notifications, lifecycle }) {
       const request = await visibleRequest(db, ownerId, req.params.id);
       requireOpen(request, now);
       const fetch = (limit, after) =>
-        listCandidateSpaces(db, { requestId: request.id, ownerId, limit, after });
-      const page = await listPage(req.query, { key, fetch });
-      const items = [];
-      for (const space of page.items) {
-        const preview = await previewRequested(db, request, { spaceId: space.id, now });
-        items.push(presentCandidate(space, { ...preview, request, ownerId, now }));
-      }
-      res.json({ ...page, items });
+        listCandidateSpaces(db, { requestId: request.id, ownerId, now, limit, after });
+      const present = (space) => presentCandidate(space, request, now);
+      res.json(await listPage(req.query, { key, fetch, present }));
     })
     .post('/requests/:id/offers', async (req, res) => {
       requireProfile(req.user);

@@ -3,7 +3,8 @@ import { DAY } from '../../domain/time.js';
 import { personJson } from '../accounts/present.js';
 import { insertRow } from '../db/columns.js';
 import { lockSpace } from '../spaces/access.js';
-import { assessRequested, lockRequest, requireOpen, stayOf, visibleRequest } from './requests.js';
+import { assessStay } from '../spaces/stays.js';
+import { lockRequest, requireOpen, stayOf, visibleRequest } from './requests.js';
 import { offerStatus } from './status.js';
 
 const OFFER_LIFETIME = DAY;
@@ -72,6 +73,18 @@ export async function offerForCheckout(db, { offerId, driverId, now, lock }) {
   return { id, requestId, spaceId, vehicleId, conversationId, amounts, ...stayOf(offer) };
 }
 
+/** `assessStay` for a request, or an offer, that has its vehicle's size joined in. */
+const assessRequested = (db, request, { spaceId, now, amounts }) =>
+  assessStay(db, {
+    ...stayOf(request),
+    spaceId,
+    driverId: request.driverId,
+    vehicle: request,
+    now,
+    amounts,
+    needsNotice: false,
+  });
+
 /** Keeps an owner from pestering a driver: no second try after a no, and a cap on the rest. */
 async function requireFreshOffer(tx, { requestId, ownerId, spaceId, now }) {
   const earlier = await tx.query('select * from offers where request_id = $1 and owner_id = $2', [
@@ -115,15 +128,31 @@ export async function insertOffer(tx, messages, { requestId, ownerId, spaceId, n
   });
 }
 
+/** Why a checkout of this offer would be refused just now, as a code; null if it would not. */
+export async function obstacleTo(db, offer, now) {
+  try {
+    await assessRequested(db, offer, { spaceId: offer.spaceId, amounts: amountsOf(offer), now });
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error.code;
+    throw error;
+  }
+}
+
 /** An owner's spaces that a request reaches, each with the latest offer of it. */
-export const listCandidateSpaces = (db, { requestId, ownerId, limit, after }) =>
+export const listCandidateSpaces = (db, { requestId, ownerId, now, limit, after }) =>
   db.query(
-    `select s.id, s.seq, s.title, s.lat, s.lon, o.id as offer_id, o.status, o.expires_at
+    `select s.*, m.platform_fee_pct, o.id as offer_id, o.status, o.expires_at,
+       exists (
+         select from slots_against(r.driver_id, $3)
+         where space_id = s.id and during && tstzrange(r.start_at, r.end_at)
+       ) as is_taken
      from parking_requests r
      cross join spaces_answering(r) s
+     join marketplaces m on m.id = s.marketplace_id
      left join lateral (
        select * from offers where request_id = r.id and space_id = s.id order by seq desc limit 1
      ) o on true
-     where r.id = $1 and s.owner_id = $2 and s.seq > $3 order by s.seq limit $4`,
-    [requestId, ownerId, after ?? 0, limit],
+     where r.id = $1 and s.owner_id = $2 and s.seq > $4 order by s.seq limit $5`,
+    [requestId, ownerId, now, after ?? 0, limit],
   );

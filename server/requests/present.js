@@ -1,4 +1,7 @@
+import { isOpenFor } from '../../domain/availability.js';
 import { distanceM } from '../../domain/geo.js';
+import { priceStay } from '../../domain/price.js';
+import { vehicleMisfit } from '../../domain/vehicle.js';
 import { presentPerson } from '../accounts/present.js';
 import { quoteStay } from '../spaces/stays.js';
 import { amountsOf } from './offers.js';
@@ -64,13 +67,18 @@ export function presentOffer(offer, viewerId, now) {
   };
 }
 
-export function presentCandidate(space, { request, ownerId, quote, obstacle, now }) {
-  return {
-    spaceId: space.id,
-    title: space.title,
-    distanceM: distanceFor(ownerId, request, space),
-    amounts: quote ? amountsOf(quote) : null,
-    obstacle: obstacle ?? null,
-    offer: space.offerId && { id: space.offerId, status: offerStatus(space, now) },
-  };
+function obstacleOf(space, request) {
+  const misfit = vehicleMisfit(request, space);
+  if (misfit) return misfit.code;
+  if (space.isTaken) return 'taken';
+  return isOpenFor(space, stayOf(request)) ? null : 'closed';
 }
+
+export const presentCandidate = (space, request, now) => ({
+  spaceId: space.id,
+  title: space.title,
+  distanceM: distanceFor(space.ownerId, request, space),
+  amounts: priceStay(space, stayOf(request)),
+  obstacle: obstacleOf(space, request),
+  offer: space.offerId && { id: space.offerId, status: offerStatus(space, now) },
+});

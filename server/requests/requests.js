@@ -1,7 +1,7 @@
 import { Refusal, found, invalid } from '../../domain/refusal.js';
 import { ownVehicle } from '../accounts/vehicles.js';
 import { insertRow } from '../db/columns.js';
-import { assessStay, requireValidStay } from '../spaces/stays.js';
+import { requireValidStay } from '../spaces/stays.js';
 import { requestStatus } from './status.js';
 
 const MAX_OPEN_REQUESTS = 10;
@@ -78,22 +78,3 @@ const ANSWERABLE_PAGE = `${describe(`
 
 export const listAnswerableRequests = (db, ownerId, now, limit, ...after) =>
   db.query(ANSWERABLE_PAGE, [ownerId, now, limit, ...after]);
-
-/** `assessStay` for a request, or an offer, that has its vehicle's size joined in. */
-export const assessRequested = (db, request, { spaceId, now, amounts }) =>
-  assessStay(db, {
-    ...stayOf(request),
-    spaceId,
-    driverId: request.driverId,
-    vehicle: request,
-    now,
-    amounts,
-    needsNotice: false,
-  });
-
-/** The same check, giving `{obstacle}`, a refusal's code, where it would refuse. */
-export const previewRequested = (db, request, options) =>
-  assessRequested(db, request, options).catch((error) => {
-    if (error instanceof Refusal) return { obstacle: error.code };
-    throw error;
-  });

@@ -143,11 +143,11 @@ test('an offer is checked when sent, and the owner can see beforehand what stand
   await sendOffer(owner, request, owner.space);
   const { items } = await owner.get(`/api/requests/${request.id}/spaces`);
   assert.deepEqual(
-    items.map((item) => [item.spaceId, item.amounts?.totalOre, item.obstacle, item.offer?.status]),
+    items.map((item) => [item.spaceId, item.amounts.totalOre, item.obstacle, item.offer?.status]),
     [
       [owner.space.id, 6600, null, 'sent'],
-      [low.id, undefined, 'vehicle_too_high', undefined],
-      [closed.id, undefined, 'unavailable', undefined],
+      [low.id, 6600, 'vehicle_too_high', undefined],
+      [closed.id, 6600, 'closed', undefined],
     ],
   );
 });
@@ -185,9 +185,10 @@ test('changed rules must be seen again before an offer is accepted', async () =>
 });
 
 test('an offer holds no slot', async () => {
-  const { driver, space, request, offer } = await scene();
+  const { owner, driver, space, request, offer } = await scene();
   await world.book(await world.driver(), space, { start: request.start, end: request.end });
   assert.equal((await driver.get(`/api/offers/${offer.id}`)).obstacle, 'unavailable');
+  assert.equal((await owner.get(`/api/requests/${request.id}/spaces`)).items[0].obstacle, 'taken');
   await assertRefused(tryAccept(driver, offer), 409, 'unavailable');
 });
 
