@@ -43,9 +43,10 @@ for (const [operation, schema] of Object.entries(reference?.operations ?? {})) {
   schemas[operation.replace(/\{\w+\}/, ':id')] = schema;
 }
 
+const QUICK = { strict: false, validateSchema: false, code: { optimize: false } };
 // Every value in a v1 form is text, while v2 bodies are JSON.
-const forms = new Ajv({ strict: false, coerceTypes: true });
-const json = new Ajv({ strict: false });
+const forms = new Ajv({ ...QUICK, coerceTypes: true });
+const json = new Ajv(QUICK);
 
 /** What is wrong with a request to Stripe, or null. */
 export function requestFault({ operation, params }) {
@@ -58,7 +59,7 @@ export function requestFault({ operation, params }) {
 /** Fails the test file if the stand-in is sent a request that Stripe's schemas do not allow. */
 export function checkStripeRequests({ requests }) {
   if (!reference || !requests) return;
-  const faults = new Set();
-  requests.on('request', (request) => faults.add(requestFault(request)));
-  after(() => assert.deepEqual([...faults].filter(Boolean), []));
+  const sent = [];
+  requests.on('request', (request) => sent.push(request));
+  after(() => assert.deepEqual([...new Set(sent.map(requestFault))].filter(Boolean), []));
 }
