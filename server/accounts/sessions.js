@@ -40,6 +40,11 @@ export function createSessions({ db, clock, hooks }) {
       return user;
     },
     end: (tx, token) => endWhere(tx, 'token_hash = $1', hashToken(token)),
-    endAll: (tx, userId) => endWhere(tx, 'user_id = $1', userId),
+    /** Also voids whatever could still be traded for a session. */
+    async endAll(tx, userId) {
+      await tx.query('delete from authorization_codes where user_id = $1', [userId]);
+      await tx.query('delete from password_resets where user_id = $1', [userId]);
+      await endWhere(tx, 'user_id = $1', userId);
+    },
   };
 }

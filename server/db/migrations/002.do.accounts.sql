@@ -21,6 +21,22 @@ create table sessions (
 );
 create index on sessions (user_id);
 
+create table authorization_codes (
+  code_hash bytea primary key,
+  user_id uuid not null references users,
+  redirect_uri text not null,
+  code_challenge text not null,
+  expires_at timestamptz not null
+);
+create index on authorization_codes (expires_at);
+
+create table password_resets (
+  token_hash bytea primary key,
+  user_id uuid not null references users,
+  expires_at timestamptz not null
+);
+create index on password_resets (expires_at);
+
 -- Whom each token lets in.
 create view session_users as
 select s.token_hash, u.id, u.display_name is not null and u.phone is not null as has_profile
