@@ -11,6 +11,8 @@ export const ERASURE = [
   `update users set deleted = true, email = null, password_hash = null, display_name = null,
      phone = null, push_token = null
    where id = $1`,
+  'delete from authorization_codes where user_id = $1',
+  'delete from password_resets where user_id = $1',
   'delete from blocks where blocker_id = $1 or blocked_id = $1',
   `update marketplaces set name = ${ERASED}, lat = 0, lon = 0 where created_by = $1 and closed`,
   `update spaces set title = ${ERASED}, address = '', lat = 0, lon = 0, rules = '', access_note = '',
