@@ -67,12 +67,13 @@ function createFeatures(services) {
  * their own query. `open` is at the root, for pages and webhooks.
  */
 function createHttpApp(services, features, extraRoutes) {
-  const { db, log, settings, userLimits } = services;
+  const { db, clock, log, settings, userLimits } = services;
   const routers = (kind) => Object.values(features).flatMap((feature) => feature[kind] ?? []);
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', settings.trustProxy);
   app.use(logRequests(log));
-  app.use('/api', apiHeaders, routers('direct'));
+  app.use(['/api', '/config', '/healthz'], apiHeaders(clock));
+  app.use('/api', routers('direct'));
   app.use('/api', features.accounts.authenticate, userLimits.middleware, jsonBody);
   app.use('/api', createIdempotency(services), routers('api'), refuseUnknownRoute);
   app.use(securityHeaders(settings));

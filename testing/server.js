@@ -3,6 +3,7 @@ import { after } from 'node:test';
 import { startDemo } from '../demo/index.js';
 import { createLog } from '../server/log.js';
 import { openTestDatabase } from './database.js';
+import { checkStripeRequests } from './stripeSchemas.js';
 import { createWorld } from './world.js';
 
 /**
@@ -17,6 +18,7 @@ export async function startTestServer({ now = '2027-02-01 12:00', ...options } =
     await demo.close();
     await db.close();
   });
+  checkStripeRequests(demo.standIn);
   const world = createWorld(demo.url);
   await world.setClock(now);
   return { ...world, db, product: demo.product, standIn: demo.standIn };

@@ -33,7 +33,7 @@ export function createNotifications({ db, log, accounts }) {
   return {
     io,
     attach: (httpServer) => io.attach(httpServer),
-    detach: () => io.close(),
+    detach: () => (io.engine ? io.close() : io.sockets.adapter.close()),
     notify(tx, userIds, event, payload) {
       tx.afterCommit(() => io.to(userIds.map(userRoom)).emit(event, payload));
     },
