@@ -1,10 +1,12 @@
 import { createProduct } from '../server/app.js';
 import { migrate } from '../server/db/migrate.js';
-import { listen } from '../server/listen.js';
+import { drain, listen } from '../server/listen.js';
 import { DEFAULT_SETTINGS } from '../server/settings.js';
 import { createDemoClock } from './clock.js';
 import { demoControls } from './controls.js';
 import { connectStandIn } from './stripe/index.js';
+
+const SHUTDOWN_GRACE_MS = 2000;
 
 // Scripts drive a demo far faster than any person uses the app.
 const DEMO_LIMITS = {
@@ -54,6 +56,7 @@ export async function startDemo(options) {
     product,
     standIn,
     async close() {
+      drain(httpServer, SHUTDOWN_GRACE_MS);
       await product.close();
       await standIn.close();
     },

@@ -1,7 +1,9 @@
 import { createProduct } from './app.js';
 import { migrate } from './db/migrate.js';
 import { openPostgres } from './db/postgres.js';
+import { drain, listen } from './listen.js';
 import { createMailer } from './mailer.js';
+import { createStripeClient } from './payments/stripeClient.js';
 import { UsageError } from './usageError.js';
 
 /** A pool that is known to connect, or a message that names the variable to check. */
@@ -15,7 +17,7 @@ export async function connectPostgres(variable, url, options) {
 
 /** The live product on its migrated database, not yet listening. */
 export async function openLiveProduct(environment, log) {
-  const { databaseUrl, poolSize, mail, settings } = environment;
+  const { databaseUrl, poolSize, stripeSecretKey, mail, settings } = environment;
   const db = await connectPostgres('DATABASE_URL', databaseUrl, { log, poolSize });
   await migrate(db, 'live');
   const product = createProduct({
@@ -23,7 +25,7 @@ export async function openLiveProduct(environment, log) {
     log,
     settings,
     clock: { now: () => new Date() },
-    stripe: null,
+    stripe: stripeSecretKey ? createStripeClient(stripeSecretKey) : null,
     mailer: mail ? createMailer(mail) : null,
   });
   return {
@@ -31,6 +33,22 @@ export async function openLiveProduct(environment, log) {
     async close() {
       await product.close();
       await db.close();
+    },
+  };
+}
+
+const SHUTDOWN_GRACE_MS = 8000;
+
+/** The real deployment. It listens only when it is ready. */
+export async function startLive(environment, log) {
+  const { product, close } = await openLiveProduct(environment, log);
+  await product.features.gazetteer.ensureTowns();
+  const httpServer = await listen(environment.port, environment.host);
+  product.attach(httpServer);
+  return {
+    close() {
+      drain(httpServer, SHUTDOWN_GRACE_MS);
+      return close();
     },
   };
 }

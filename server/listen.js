@@ -2,12 +2,26 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { UsageError } from './usageError.js';
 
+// Longer than a proxy keeps an idle connection, so that it never sends on one that we just closed.
+const KEEP_ALIVE_MS = 125_000;
+
 /** An HTTP server that listens and has no handler yet. */
 export async function listen(port, host) {
-  const httpServer = createServer().listen(port, host);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }).listen(port, host);
   await once(httpServer, 'listening').catch(({ code }) => {
     const cause = code === 'EADDRINUSE' ? 'it is in use' : code;
     throw new UsageError(`Cannot listen on ${host} port ${port}: ${cause}. Set PORT to another.`);
   });
   return httpServer;
+}
+
+/** Lets go of each connection once it is answered, and of all after `graceMs`, so closing ends. */
+export function drain(httpServer, graceMs) {
+  httpServer.prependListener('request', (req, res) => (res.shouldKeepAlive = false));
+  const idle = setInterval(() => httpServer.closeIdleConnections(), 100);
+  const grace = setTimeout(() => httpServer.closeAllConnections(), graceMs);
+  httpServer.once('close', () => {
+    clearInterval(idle);
+    clearTimeout(grace);
+  });
 }

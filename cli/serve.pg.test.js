@@ -1,0 +1,104 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import path from 'node:path';
+import { test } from 'node:test';
+import { setTimeout as pause } from 'node:timers/promises';
+import { createClient } from '../demo/client.js';
+import { freePort, startCluster } from '../testing/cluster.js';
+import { launch, launchServer, newFolder } from '../testing/commands.js';
+import { createDatabase } from '../testing/database.js';
+import { startSignIn } from '../testing/signIn.js';
+
+const KARI = { email: 'kari@example.no', password: 'et godt passord' };
+
+const serve = async (DATABASE_URL) =>
+  launchServer(['serve'], { DATABASE_URL, PORT: await freePort() });
+
+async function assertRefusedToStart(args, env, message) {
+  const { code, output } = await launch([...args, '--no-web'], env).ended;
+  assert.equal(code, 1);
+  assert.match(output, message);
+  assert.doesNotMatch(output, /\n +at /);
+}
+
+test('servers that start together migrate once, and share sessions and the sign-in limit', async () => {
+  const database = await createDatabase();
+  const servers = await Promise.all([serve(database), serve(database), serve(database)]);
+  const token = await startSignIn(servers[0].url).token('register', KARI);
+  for (const { url } of servers) {
+    assert.equal((await createClient(url, token).get('/api/me')).email, KARI.email);
+  }
+  const guess = (_, i) =>
+    startSignIn(servers[i % 3].url).submit('authorize', { ...KARI, password: 'wrong' });
+  const answers = await Promise.all(Array.from({ length: 12 }, guess));
+  assert.equal(answers.filter(({ status }) => status === 429).length, 2);
+  for (const server of servers) assert.equal((await server.stop()).code, 0);
+});
+
+test('a live server reads .env, has nothing of the demo, and takes no payments without keys', async () => {
+  const folder = newFolder();
+  writeFileSync(path.join(folder, '.env'), `DATABASE_URL=${await createDatabase()}\n`);
+  const server = await launchServer(['serve'], { PORT: await freePort() }, folder);
+  const visitor = createClient(server.url);
+  for (const control of ['users', 'clock', 'pay', 'stripe']) {
+    assert.equal((await visitor.send('POST', `/demo/${control}`, {})).status, 404);
+  }
+  assert.equal((await visitor.send('GET', '/demo/money')).status, 404);
+  const { demo, payments } = await visitor.get('/config');
+  assert.deepEqual({ demo, payments }, { demo: false, payments: 'off' });
+  assert.match((await server.stop()).output, /only free spaces/);
+});
+
+test("each mode refuses the other's database, and a taken port or absent database is named", async () => {
+  const [liveUrl, demoUrl] = [await createDatabase(), await createDatabase()];
+  const onDemo = (url) => ({ PORT: 0, DATA_DIR: newFolder(), DEMO_DATABASE_URL: url });
+  const [live, demo] = await Promise.all([
+    serve(liveUrl),
+    launchServer(['demo', '--empty'], onDemo(demoUrl)),
+  ]);
+  await Promise.all([
+    assertRefusedToStart(['serve'], { DATABASE_URL: demoUrl }, /This is a demo database/),
+    assertRefusedToStart(['demo'], onDemo(liveUrl), /This is a live database/),
+    assertRefusedToStart(
+      ['serve'],
+      { DATABASE_URL: liveUrl, PORT: new URL(live.url).port },
+      /in use/,
+    ),
+    assertRefusedToStart(
+      ['serve'],
+      { DATABASE_URL: `${liveUrl}x` },
+      /DATABASE_URL.*does not exist/,
+    ),
+  ]);
+  await Promise.all([live.stop(), demo.stop()]);
+});
+
+test('a stopping server answers the request under way', async () => {
+  const server = await serve(await createDatabase());
+  const headers = { 'Content-Type': 'application/x-www-form-urlencoded', Expect: '100-continue' };
+  const underWay = request(startSignIn(server.url).pageUrl('register'), {
+    method: 'POST',
+    headers,
+  });
+  await once(underWay, 'continue');
+  const stopping = server.stop();
+  await pause(500);
+  const [answer] = await once(underWay.end(String(new URLSearchParams(KARI))), 'response');
+  assert.equal(answer.resume().statusCode, 303);
+  assert.equal((await stopping).code, 0);
+});
+
+test('a server rides out a restart of its database', async (t) => {
+  const cluster = await startCluster();
+  t.after(() => cluster.remove());
+  const server = await serve(cluster.url);
+  const user = createClient(server.url, await startSignIn(server.url).token('register', KARI));
+  await cluster.halt();
+  const whileDown = await user.send('GET', '/healthz');
+  await cluster.start();
+  assert.equal(whileDown.status, 503);
+  assert.equal((await user.get('/api/me')).email, KARI.email);
+  assert.equal((await server.stop()).code, 0);
+});
