@@ -6,10 +6,12 @@ async function readTable(file) {
   return JSON.parse(await readFile(path, 'utf8'));
 }
 
-/** Norway's municipalities by their four-digit number. */
+/** Norway's municipalities by their four-digit number, each with its plain Norwegian name. */
 export async function municipalityNames() {
   const norwegian = (await readTable('admin2.json')).filter(({ code }) => code.startsWith('NO.'));
-  return new Map(norwegian.map(({ code, name }) => [code.slice(-4), name]));
+  return new Map(
+    norwegian.map(({ code, name }) => [code.slice(-4), name.replace(/^.* - | kommune$/, '')]),
+  );
 }
 
 export async function norwegianTowns() {

@@ -9,8 +9,13 @@ export const COST = {
   /** A name that a house number follows was meant to be whole. */
   unfinishedBeforeNumber: 1.8,
   typo: 2,
+  /** The town typed is the place's municipality, or a neighbourhood or town beside it. */
+  municipality: 0.2,
+  nearArea: 1,
   otherTown: 3.5,
-  unknownWords: 1,
+  otherPostcode: 2.4,
+  /** Words after the house number that name no town. */
+  unknownWords: 3,
   /** For each tenfold of distance from the centre. */
   distance: 0.35,
   /** Taken off for each tenfold of addresses that a place holds. */

@@ -1,5 +1,5 @@
 import { COST } from './costs.js';
-import { respellingsIn } from './spelling.js';
+import { respellingsFrom } from './spelling.js';
 
 const SHORTEST_WITH_TYPO = 3;
 const SHORTEST_UNFINISHED_WITH_TYPO = 5;
@@ -28,7 +28,6 @@ export class Lexicon {
   }
 
   #nodesReached(text) {
-    const respellings = respellingsIn(text);
     const reached = new Map();
     const walk = (node, at, cost, hasTypo) => {
       if (!node) return;
@@ -38,7 +37,8 @@ export class Lexicon {
         return;
       }
       walk(this.#follow(node, text[at]), at + 1, cost, hasTypo);
-      for (const [typed, stored] of respellings[at]) {
+      for (const [typed, stored] of respellingsFrom(text[at])) {
+        if (!text.startsWith(typed, at)) continue;
         walk(this.#follow(node, stored), at + typed.length, cost + COST.respelling, hasTypo);
       }
       if (hasTypo || text.length < SHORTEST_WITH_TYPO || /\d/.test(text[at])) return;

@@ -48,16 +48,22 @@ function townLexicon(towns) {
 }
 
 async function loadNames(db) {
-  const [entries, postcodes, towns] = [new Map(), new Map(), new Set()];
+  const [entries, areas, postcodes, towns] = [new Map(), new Map(), new Map(), new Set()];
   for await (const page of allPlaces(db)) {
     for (const place of page) {
       addPlace(entries, place);
       if (place.kind === 'postcode') postcodes.set(place.name, place);
+      else if (place.kind !== 'street') addTo(areas, wordsOf(place.name).join(''), place);
       if (place.town) towns.add(place.town);
       if (place.municipality) towns.add(place.municipality);
     }
   }
-  return { places: new Lexicon(entries), towns: townLexicon(towns), postcodes };
+  return {
+    places: new Lexicon(entries),
+    areas: new Lexicon(areas),
+    towns: townLexicon(towns),
+    postcodes,
+  };
 }
 
 /** Gives a function for the current names, which reads them again after any import. */

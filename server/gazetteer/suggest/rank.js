@@ -1,10 +1,10 @@
-import { distanceM } from '../../../domain/geo.js';
+import { distanceM, isWithinKm } from '../../../domain/geo.js';
 import { planeAround } from '../plane.js';
 import { COST, WORST_BEHIND_BEST } from './costs.js';
 import { readingsOf } from './readings.js';
 
 const NEARBY_M = 500;
-const AREA_REACH_M = 5000;
+const AREA_REACH_KM = 5;
 
 function townsSpelled(names, text) {
   const costs = new Map();
@@ -18,39 +18,45 @@ function townsSpelled(names, text) {
 /** The neighbourhood or town of this name that is nearest to the centre. */
 function areaSpelled(names, text, centre) {
   let area;
-  names.places.search(text, ({ place }, cost, isWhole) => {
-    if (!isWhole || cost >= COST.typo || place.kind === 'street') return;
+  names.areas.search(text, (place, cost, isWhole) => {
+    if (!isWhole || cost >= COST.typo) return;
     if (!area || distanceM(place, centre) < distanceM(area, centre)) area = place;
   });
   return area;
 }
 
-/** Where a reading says to look: a centre and a cost for each place; null if it makes no sense. */
-function whereToLook(names, reading, centre) {
-  const { town, postcode, isSetApart } = reading;
-  if (!town && !postcode) return { centre, costOf: () => 0 };
-  const towns = town ? townsSpelled(names, town) : new Map();
-  const area =
-    names.postcodes.get(postcode) ?? (town.length > 2 && areaSpelled(names, town, centre));
-  const isTownRead = !town || towns.size > 0 || (area && area.kind !== 'postcode');
-  if (!isTownRead && !isSetApart) return null;
-  if (towns.size === 0 && !area) return { centre, costOf: () => COST.unknownWords };
-
-  function costOf(place) {
-    let cost = Math.min(
-      COST.otherTown,
+/** A centre and a cost for each place, from the words typed as a town; null if they are none. */
+function lookInTown(names, text, centre) {
+  const towns = townsSpelled(names, text);
+  const area = areaSpelled(names, text, centre);
+  if (towns.size === 0 && !area) return null;
+  const costOf = (place) =>
+    Math.min(
       towns.get(place.town) ?? Infinity,
-      (towns.get(place.municipality) ?? Infinity) + COST.otherLetter,
+      (towns.get(place.municipality) ?? Infinity) + COST.municipality,
+      area && isWithinKm(place, area, AREA_REACH_KM) ? COST.nearArea : COST.otherTown,
     );
-    if (!area || cost === 0) return cost;
-    if (area.kind === 'postcode' && area.town === place.town) {
-      cost = Math.min(cost, town ? COST.unknownWords : 0);
-    } else if (distanceM(place, area) <= AREA_REACH_M) {
-      cost = Math.min(cost, COST.unknownWords);
-    }
-    return cost;
-  }
-  return { centre: area || centre, costOf };
+  return { centre: area ?? centre, costOf };
+}
+
+function lookInPostcode(names, postcode, inTown) {
+  const area = names.postcodes.get(postcode);
+  const costOf = (place) => (area?.town === place.town ? 0 : COST.otherPostcode);
+  return {
+    centre: area ?? inTown.centre,
+    costOf: (place) => inTown.costOf(place) + costOf(place),
+  };
+}
+
+/** Gives a function for where a reading says to look, or null if the reading makes no sense. */
+function createLocator(names, centre) {
+  const byTown = new Map([['', { centre, costOf: () => 0 }]]);
+  const ignoringTown = { centre, costOf: () => COST.unknownWords };
+  return function whereToLook({ town, postcode, isSetApart }) {
+    if (!byTown.has(town)) byTown.set(town, lookInTown(names, town, centre));
+    const inTown = byTown.get(town) ?? (isSetApart ? ignoringTown : null);
+    return inTown && postcode ? lookInPostcode(names, postcode, inTown) : inTown;
+  };
 }
 
 /** Keeps the `most` cheapest candidates, one for each place and house. */
@@ -81,8 +87,9 @@ function createShortlist(most) {
 /** The places that a query may mean, best first, each as `{place, number, letter, cost}`. */
 export function rankPlaces(names, query, mapCentre, most) {
   const shortlist = createShortlist(most);
+  const whereToLook = createLocator(names, mapCentre);
   for (const reading of readingsOf(query)) {
-    const where = whereToLook(names, reading, mapCentre);
+    const where = whereToLook(reading);
     if (!where) continue;
     const { name, number, letter } = reading;
     const { toXy } = planeAround(where.centre);

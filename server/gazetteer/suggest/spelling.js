@@ -28,6 +28,7 @@ const INTERCHANGEABLE = [
   ['å', 'aa'],
   ['æ', 'ae'],
   ['ø', 'oe'],
+  ...Array.from('dgklmnprst', (letter) => [letter, letter + letter]),
 ];
 
 /** Typed on a keyboard without the Norwegian letters. */
@@ -46,6 +47,8 @@ const pairs = [
   ...ONE_WAY,
 ];
 
-/** For each position in `text`, the `[typed, stored]` respellings that start there. */
-export const respellingsIn = (text) =>
-  Array.from(text, (_, at) => pairs.filter(([typed]) => text.startsWith(typed, at)));
+const pairsByInitial = {};
+for (const pair of pairs) (pairsByInitial[pair[0][0]] ??= []).push(pair);
+
+/** The `[typed, stored]` respellings that may start with a letter. */
+export const respellingsFrom = (letter) => pairsByInitial[letter] ?? [];
