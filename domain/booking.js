@@ -32,6 +32,33 @@ export function nextTimedChange(booking) {
   return { action: transition.action, to: transition.to, at: transition.dueAt(booking) };
 }
 
+/** When the rent goes to the owner, unless something stops it. */
+export const rentReleaseAt = (booking) => toMs(booking.end) + TRANSFER_DELAY;
+
+/**
+ * What a party may do now. Besides its own fields the booking has `isRefundable` (paid, and not
+ * yet given back), `claim` and `extendedByBookingId`.
+ */
+export function allowedActions(booking, role, now) {
+  const { status, claim } = booking;
+  const isClaimOpen = claim?.status === 'open';
+  const isRentHeld =
+    booking.isRefundable &&
+    ['active', 'completed'].includes(status) &&
+    (toMs(now) < rentReleaseAt(booking) || isClaimOpen);
+  const besidesTransitions = {
+    driver: {
+      claim: isRentHeld && !claim,
+      extend: ['confirmed', 'active'].includes(status) && !booking.extendedByBookingId,
+    },
+    owner: { refund: isRentHeld, object: isClaimOpen && claim.objection === null },
+  }[role];
+  return [
+    ...TRANSITIONS.filter((t) => t.from === status && t.by.includes(role)).map((t) => t.action),
+    ...Object.keys(besidesTransitions).filter((action) => besidesTransitions[action]),
+  ];
+}
+
 /** When each private detail may be shown to the other party; null while it may not be at all. */
 export function disclosurePeriods(booking) {
   if (!['confirmed', 'active', 'completed'].includes(booking.status)) return null;

@@ -1,0 +1,94 @@
+import { Refusal, found } from '../../domain/refusal.js';
+import { checkoutSchema, offerCheckoutSchema, quoteSchema } from '../../domain/schemas/booking.js';
+import { parse } from '../../domain/schemas/fields.js';
+import { requireProfile } from '../accounts/index.js';
+import { listPage } from '../http/paging.js';
+import { createRouter } from '../http/router.js';
+import { isStripeError } from '../payments/calls.js';
+import { endHolds, isRunning } from './holds.js';
+import { presentCheckout } from './present.js';
+import { assessOrder } from './quotes.js';
+
+const OWN_CHECKOUTS = `
+  select c.*, (select status from payments where checkout_id = c.id) as payment_status
+  from checkouts c where c.driver_id = $1`;
+
+const NO_CARD_SHEET = { clientSecret: null, customerId: null, customerSessionClientSecret: null };
+
+export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, follow }) {
+  const ownCheckout = async (driverId, id) =>
+    found(await db.one(`${OWN_CHECKOUTS} and c.id = $2`, [driverId, id]));
+
+  function carryOnWithoutStripe(error) {
+    if (!isStripeError(error)) throw error;
+    log.warn({ err: error }, 'a checkout got no answer from Stripe');
+  }
+
+  /** Catches an unpaid checkout up with Stripe. Gives its intent, if Stripe answers. */
+  async function askStripe(driverId, id, { mayCreate = false } = {}) {
+    const checkout = await ownCheckout(driverId, id);
+    if (!stripe || checkout.status === 'booked') return;
+    const payment = await db.one('select * from payments where checkout_id = $1', [id]);
+    if (payment.processorIntentId) {
+      if (payment.paidAt || !payment.dueAt) return;
+      return follow(payment, checkout).catch(carryOnWithoutStripe);
+    }
+    if (!mayCreate) return;
+    return payments.intents.create(payment, checkout.expiresAt).catch(carryOnWithoutStripe);
+  }
+
+  async function present(driverId, id, intent) {
+    const checkout = await ownCheckout(driverId, id);
+    const now = clock.now();
+    const shown = { ...presentCheckout(checkout, now), ...NO_CARD_SHEET };
+    if (!intent || !isRunning(checkout, now)) return shown;
+    const savedCards = await payments.intents.savedCardsOf(intent).catch(carryOnWithoutStripe);
+    return { ...shown, clientSecret: intent.client_secret, ...savedCards };
+  }
+
+  async function answerCheckout({ user, params }, res) {
+    res.json(await present(user.id, params.id, await askStripe(user.id, params.id)));
+  }
+
+  return createRouter()
+    .post('/quotes', async ({ user, body }, res) => {
+      const order = { ...parse(quoteSchema, body), driverId: user.id };
+      requireProfile(user);
+      const conditions = { now: clock.now(), takesCards: Boolean(stripe) };
+      res.json((await assessOrder(db, order, conditions)).quote);
+    })
+    .post('/checkouts', async ({ user, body }, res) => {
+      const input = parse(body?.offerId ? offerCheckoutSchema : checkoutSchema, body);
+      requireProfile(user);
+      const { id, replacedId } = await open({ ...input, driverId: user.id });
+      const [intent] = await Promise.all([
+        askStripe(user.id, id, { mayCreate: true }),
+        replacedId && askStripe(user.id, replacedId),
+      ]);
+      const checkout = await present(user.id, id, intent);
+      if (checkout.status === 'held' && !checkout.clientSecret) {
+        throw new Refusal('try_again', 'Stripe did not answer');
+      }
+      res.status(201).json(checkout);
+    })
+    .get('/checkouts', async ({ user, query }, res) => {
+      const now = clock.now();
+      const page = await listPage(query, {
+        key: { seq: 'integer' },
+        fetch: (limit, after) =>
+          db.query(
+            `${OWN_CHECKOUTS} and c.status = 'held' and c.expires_at > $2 and c.seq > $3
+             order by c.seq limit $4`,
+            [user.id, now, after ?? 0, limit],
+          ),
+        present: (checkout) => presentCheckout(checkout, now),
+      });
+      res.json(page);
+    })
+    .get('/checkouts/:id', answerCheckout)
+    .delete('/checkouts/:id', async (req, res) => {
+      const checkout = await ownCheckout(req.user.id, req.params.id);
+      await db.tx((tx) => endHolds(tx, [checkout], 'given_up', clock.now()));
+      await answerCheckout(req, res);
+    });
+}
