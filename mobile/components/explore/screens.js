@@ -1,0 +1,3 @@
+import ExploreScreen from './ExploreScreen';
+
+export default [{ name: 'Explore', path: '', tab: 'map-search-outline', component: ExploreScreen }];

@@ -1,0 +1,2 @@
+/** Counts by tab name. */
+export const useTabBadges = () => ({});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import IconButton from './IconButton';
+import Text from './Text';
+
+/** A modal card, shown while it is mounted. A tap beside it does not close it, so no typing is lost. */
+export default function Dialog({ title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View
+          style={[
+            styles.card,
+            { marginTop: top + spacing.card, marginBottom: bottom + spacing.card },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text variant="title" heading style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              variant="grey"
+              color="secondary"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.card,
+    backgroundColor: colors.scrim,
+  },
+  card: {
+    width: '100%',
+    maxWidth: sizes.column - 2 * spacing.card,
+    flexShrink: 1,
+    borderRadius: radii.modal,
+    backgroundColor: colors.page,
+    ...shadows.modal,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.field,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.field, paddingHorizontal: spacing.gutter, paddingBottom: spacing.card },
+  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.card },
+});

@@ -1,0 +1,3 @@
+import VehiclesScreen from './VehiclesScreen';
+
+export default [{ name: 'Vehicles', path: 'vehicles', component: VehiclesScreen }];
