@@ -19,10 +19,14 @@ export async function connect(url, { token }) {
     join: (conversationId) => ask('conversation:join', { conversationId }),
     send: (conversationId, text, clientId) =>
       ask('message:send', { conversationId, text, clientId }),
-    /** The payloads of one event so far. The round trip lets all that was emitted arrive first. */
-    async received(name) {
+    /** The payloads of one event, once `count` have come and a round trip has let in any more. */
+    async received(name, count = 0) {
+      const payloads = () => events.filter(({ event }) => event === name).map((e) => e.payload);
+      while (payloads().length < count) {
+        await once(socket, name, { signal: AbortSignal.timeout(ANSWER_MS) });
+      }
       await ask('conversation:join', {});
-      return events.filter(({ event }) => event === name).map(({ payload }) => payload);
+      return payloads();
     },
     closed: () => (socket.connected ? once(socket, 'disconnect') : Promise.resolve()),
   };

@@ -1,10 +1,11 @@
 import { listPage } from '../http/paging.js';
 import { createRouter } from '../http/router.js';
 
-/** Badges a booking for these users until they open it. */
+/** Badges a booking for these users until they open it. The party who acted has seen it. */
 export const flagBookingChange = (tx, bookingId, userIds) =>
   tx.query(
-    `insert into unseen_booking_changes (user_id, booking_id) select unnest($2::uuid[]), $1
+    `with seen as (delete from unseen_booking_changes where user_id <> all($2) and booking_id = $1)
+     insert into unseen_booking_changes (user_id, booking_id) select unnest($2::uuid[]), $1
      on conflict (user_id, booking_id) do update set seq = default`,
     [bookingId, userIds],
   );

@@ -20,7 +20,8 @@ async function chat() {
 }
 
 const textsOf = ({ items }) => items.map((message) => message.text);
-const heard = async (socket) => (await socket.received('message:new')).map((e) => e.message.text);
+const heard = async (socket, count) =>
+  (await socket.received('message:new', count)).map((e) => e.message.text);
 const badge = async (user, name) => (await user.get('/api/badges'))[name];
 
 test('a message reaches each socket of both parties once, joined or not', async () => {
@@ -32,7 +33,7 @@ test('a message reaches each socket of both parties once, joined or not', async 
   const { message } = await ownerSocket.send(id, `  ${text} `);
   assert.deepEqual([message.seq, message.text], [1, text]);
   for (const socket of [ownerSocket, driverSocket, joined]) {
-    assert.deepEqual(await socket.received('message:new'), [{ message }]);
+    assert.deepEqual(await socket.received('message:new', 1), [{ message }]);
   }
 });
 
@@ -43,7 +44,7 @@ test('a resend is acknowledged with the first message and stores nothing', async
     [ownerSocket, otherSocket].map((socket) => socket.send(id, 'Hei', 'draft-1')),
   );
   assert.deepEqual(again, first);
-  assert.deepEqual(await heard(driverSocket), ['Hei']);
+  assert.deepEqual(await heard(driverSocket, 1), ['Hei']);
   assert.equal(await badge(driver, 'unreadMessages'), 1);
 
   await driverSocket.send(id, 'Hallo', 'draft-1');
@@ -56,12 +57,13 @@ test('a reader who was away catches up on every message, once each and in order'
   driverSocket.socket.close();
   await ownerSocket.send(id, 'one');
   await ownerSocket.send(id, 'two');
+  await heard(ownerSocket, 3);
 
   const returned = await connect(world.url, driver);
   assert.deepEqual(await returned.join(id), { lastSeq: 3 });
   const missed = await driver.get(`${path}/messages`, { after: lastHeld.seq });
   await ownerSocket.send(id, 'three');
-  assert.deepEqual([...textsOf(missed), ...(await heard(returned))], ['one', 'two', 'three']);
+  assert.deepEqual([...textsOf(missed), ...(await heard(returned, 1))], ['one', 'two', 'three']);
 });
 
 test('messages sent at once by both parties are numbered without gaps, each in its order', async () => {
@@ -165,6 +167,7 @@ test('nobody outside a conversation can join, read or write it', async () => {
   }
   await ownerSocket.send(id, 'Koden er 1234');
 
+  await heard(ownerSocket, 1);
   assert.deepEqual(await heard(socket), []);
   await assertRefused(stranger.send('GET', path), 404, 'not_found');
   await assertRefused(stranger.send('GET', `${path}/messages`), 404, 'not_found');
@@ -189,7 +192,7 @@ test('a block hides and closes the conversation for both, on open sockets too', 
     assert.deepEqual((await user.get('/api/conversations')).items, []);
     assert.equal(await badge(user, 'unreadMessages'), 0);
   }
-  assert.deepEqual(await heard(ownerSocket), ['Hei']);
+  assert.deepEqual(await heard(ownerSocket, 1), ['Hei']);
 
   await owner.delete(`/api/blocks/${driver.id}`);
   assert.deepEqual(textsOf(await driver.get(`${path}/messages`)), ['Hei']);

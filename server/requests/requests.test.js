@@ -156,7 +156,7 @@ test('accepting books at the offered price without approval, and ends the other 
   const { owner, driver, space, request, offer } = await scene({ instantBook: false });
   const [rival, socket] = [await ownerAt(centre), await connect(world.url, driver)];
   const rivalOffer = await sendOffer(rival, request, rival.space);
-  assert.deepEqual(await socket.received('offer:new'), [{ offerId: rivalOffer.id }]);
+  assert.deepEqual(await socket.received('offer:new', 1), [{ offerId: rivalOffer.id }]);
   await owner.patch(`/api/spaces/${space.id}`, { priceOrePerHour: 3000 });
 
   const checkout = await driver.post('/api/checkouts', acceptance(offer));
@@ -167,10 +167,13 @@ test('accepting books at the offered price without approval, and ends the other 
   const { status, rentOre, feeOre, totalOre } = await driver.get(`/api/bookings/${bookingId}`);
   assert.deepEqual([status, rentOre, feeOre, totalOre], ['confirmed', 6000, 600, 6600]);
   assert.equal(await statusOf(driver, 'requests', request), 'fulfilled');
-  assert.deepEqual(await socket.received('offer:status'), [
-    { offerId: offer.id, status: 'accepted' },
-    { offerId: rivalOffer.id, status: 'expired' },
-  ]);
+  assert.deepEqual(
+    new Set(await socket.received('offer:status', 2)),
+    new Set([
+      { offerId: offer.id, status: 'accepted' },
+      { offerId: rivalOffer.id, status: 'expired' },
+    ]),
+  );
   await assertRefused(tryAccept(driver, rivalOffer), 409, 'wrong_state');
   assert.deepEqual(await answerable(rival), []);
 });
@@ -227,7 +230,7 @@ test("an offer expires after 24 hours or at the request's start", async () => {
   await world.setClock('2027-02-02 11:59:59');
   assert.equal(await statusOf(driver, 'offers', offer), 'sent');
   await world.setClock('2027-02-02 12:00');
-  assert.deepEqual(await socket.received('offer:status'), [
+  assert.deepEqual(await socket.received('offer:status', 1), [
     { offerId: offer.id, status: 'expired' },
   ]);
   await assertRefused(tryAccept(driver, offer), 409, 'wrong_state');

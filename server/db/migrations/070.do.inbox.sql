@@ -6,7 +6,7 @@ create table unseen_booking_changes (
   user_id uuid not null references users,
   booking_id uuid not null references bookings on delete cascade,
   seq bigint generated always as identity,
-  primary key (user_id, booking_id)
+  primary key (booking_id, user_id)
 );
 create index on unseen_booking_changes (user_id, seq);
 
