@@ -1,0 +1,35 @@
+import { api, onSuccess, paged, patch, post } from './api';
+
+const pathOf = (id) => `/api/marketplaces/${id}`;
+
+// Membership and visibility decide which spaces and requests a user sees.
+const invalidatesTags = onSuccess(['Marketplace', 'Space', 'Request']);
+
+export const {
+  useMarketplacesInfiniteQuery,
+  useMarketplaceQuery,
+  useSaveMarketplaceMutation,
+  useJoinMarketplaceMutation,
+  useLeaveMarketplaceMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    /** Takes `{q?, scope?: 'mine'|'admin', lat?, lon?, covers?}`. */
+    marketplaces: build.infiniteQuery({
+      ...paged((params) => ({ url: '/api/marketplaces', params })),
+      providesTags: ['Marketplace'],
+    }),
+    marketplace: build.query({ query: pathOf, providesTags: ['Marketplace'] }),
+    saveMarketplace: build.mutation({
+      query: ({ id, ...body }) => (id ? patch(pathOf(id), body) : post('/api/marketplaces', body)),
+      invalidatesTags,
+    }),
+    joinMarketplace: build.mutation({
+      query: ({ id, note }) => post(`${pathOf(id)}/join`, { note }),
+      invalidatesTags,
+    }),
+    leaveMarketplace: build.mutation({
+      query: (id) => post(`${pathOf(id)}/leave`),
+      invalidatesTags,
+    }),
+  }),
+});
