@@ -1,5 +1,5 @@
+import { addMonths, boundsOf, osloYear } from '../../domain/periods.js';
 import { DAY } from '../../domain/time.js';
-import { addMonths, boundsOf, osloYear } from './periods.js';
 
 const STATES = ['upcoming', 'waiting', 'transferred', 'refunded'];
 

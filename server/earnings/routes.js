@@ -1,8 +1,8 @@
+import { osloYear } from '../../domain/periods.js';
 import { id, integer, parse, record, text } from '../../domain/schemas/fields.js';
 import { listPage } from '../http/paging.js';
 import { createRouter } from '../http/router.js';
 import { writeCsv } from './csv.js';
-import { osloYear } from './periods.js';
 import { amountsOf, linesIn, monthsOf, spacesIn, yearsOf } from './queries.js';
 
 const querySchema = record({

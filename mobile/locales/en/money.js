@@ -1,1 +1,143 @@
-export default { money: {} };
+export default {
+  money: {
+    card: {
+      title: 'Pay by card',
+      pay: 'Pay {{amount}}',
+      unreachable:
+        'The card form could not be loaded. Check your connection, close this and try again.',
+    },
+    testSheet: {
+      title: 'Test payment',
+      notice: 'This stands in for the card form. No card is used and no real money moves.',
+      card: 'Test card •••• 4242',
+      success: 'Pay with test card',
+      tryOther: 'Or see what happens if it fails',
+      decline: 'Decline the card',
+      requires_action: '3-D Secure',
+      timeout: 'No answer',
+      atBank: 'The bank wants you to approve this payment, as you would with BankID.',
+      approve: 'Approve the payment',
+    },
+    lines: {
+      charge: { title: 'Payment', done: 'Paid {{time}}' },
+      refund: {
+        title: 'Refund',
+        on_its_way: 'On its way',
+        done: 'Refunded {{time}}',
+        failed: 'Failed. The operator will follow it up',
+      },
+      dispute: {
+        title: 'Card dispute',
+        open: 'With the bank since {{time}}',
+        won: 'Closed. The payment stands',
+        lost: 'The bank returned the money to the driver',
+      },
+      payout: {
+        title: 'Payout',
+        scheduled: 'Due {{time}}',
+        waiting: 'On hold',
+        on_its_way: 'On its way',
+        done: 'Transferred {{time}}',
+        failed: 'Failed. The operator will follow it up',
+        cancelled: 'The driver got the money back',
+        reversed: 'Taken back after a card dispute',
+      },
+    },
+    refundReasons: {
+      cancelled: 'The booking was cancelled',
+      late_cancellation: 'Late cancellation: the fee only',
+      rejected: 'The owner said no',
+      unanswered: 'The owner did not answer in time',
+      not_booked: 'The space could no longer be booked',
+      by_owner: 'From the owner',
+      claim: 'The driver could not park',
+      by_operator: 'From the operator',
+    },
+    waitingFor: {
+      claim: 'The driver says they could not park',
+      dispute: 'The payment is disputed with the bank',
+      refund: 'A refund must be settled first',
+      payouts: 'Your payouts are paused',
+      operator: 'The transfer failed. The operator will follow it up',
+    },
+    history: {
+      title: 'Payment history',
+      emptyTitle: 'No payments yet',
+      emptyMessage: 'When you pay for a space, the payment and any refund are shown here.',
+      findSpace: 'Find a space',
+    },
+    payouts: {
+      title: 'Payouts',
+      states: {
+        not_started: {
+          name: 'Not started',
+          title: 'Get paid for your space',
+          message:
+            'Set up payouts before you charge. Have your ID and account number ready. Free spaces need no set-up.',
+        },
+        details_needed: {
+          name: 'Not finished',
+          title: 'The set-up is not finished',
+          message: 'You can put a price on your spaces once Stripe has approved you.',
+        },
+        active: {
+          name: 'Active',
+          title: 'You are ready to get paid',
+          message: 'You can put a price on your spaces.',
+        },
+        paused: {
+          name: 'Paused',
+          title: 'Stripe has paused your payouts',
+          message:
+            'Your paid spaces are hidden from search. Bookings stand, and your rent is kept for you meanwhile.',
+        },
+      },
+      needs: {
+        details: 'Stripe needs more details from you.',
+        review: 'Stripe is checking your details. There is nothing for you to do now.',
+        support: 'Contact Stripe to find out why.',
+      },
+      start: 'Set up payouts',
+      resume: 'Continue at Stripe',
+      done: 'Done',
+      dashboard: 'Open Stripe',
+      dashboardDetail: 'Your bank account and the payouts to it',
+      stale: 'Stripe did not answer, so this is the last status we know of.',
+      off: 'This service takes no payments, so spaces are shared free of charge.',
+      howItWorks: 'How it works',
+      facts: {
+        rent: { title: 'You get all the rent', detail: 'The driver pays the platform fee on top.' },
+        when: {
+          title: '24 hours after the stay',
+          detail: 'The rent goes to your Stripe account, and from there to your bank.',
+        },
+        stripe: {
+          title: 'Stripe handles the money',
+          detail: 'You give your ID and account number to Stripe, not to {{product}}.',
+        },
+      },
+    },
+    earnings: {
+      title: 'Earnings',
+      year: 'Year',
+      earnedIn: 'Rent for {{period}}',
+      previous: 'Previous period',
+      next: 'Next period',
+      byMonth: 'Rent by month',
+      states: {
+        transferred: 'Transferred',
+        waiting: 'Waiting',
+        upcoming: 'Upcoming',
+        refunded: 'Refunded',
+      },
+      download: 'Download {{year}} as CSV',
+      bySpace: 'By space',
+      moreSpaces: 'Show more spaces',
+      allSpaces: 'Only {{title}}. Show all spaces',
+      bookings: 'Bookings',
+      emptyMonth: 'No paid stays end in this month.',
+      emptyTitle: 'No earnings this year',
+      emptyMessage: 'When a paid booking of your space is confirmed, the rent is shown here.',
+    },
+  },
+};

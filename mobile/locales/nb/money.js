@@ -1,1 +1,145 @@
-export default { money: {} };
+export default {
+  money: {
+    card: {
+      title: 'Betal med kort',
+      pay: 'Betal {{amount}}',
+      unreachable: 'Kortskjemaet kunne ikke lastes. Sjekk nettet, lukk og prøv igjen.',
+    },
+    testSheet: {
+      title: 'Testbetaling',
+      notice: 'Dette erstatter kortskjemaet. Ingen kort belastes, og ingen ekte penger flyttes.',
+      card: 'Testkort •••• 4242',
+      success: 'Betal med testkort',
+      tryOther: 'Eller se hva som skjer ved feil',
+      decline: 'Avvis kortet',
+      requires_action: '3-D Secure',
+      timeout: 'Ingen svar',
+      atBank: 'Banken ber deg godkjenne betalingen, slik du ville gjort med BankID.',
+      approve: 'Godkjenn betalingen',
+    },
+    lines: {
+      charge: { title: 'Betaling', done: 'Betalt {{time}}' },
+      refund: {
+        title: 'Refusjon',
+        on_its_way: 'På vei',
+        done: 'Refundert {{time}}',
+        failed: 'Mislyktes. Operatøren følger det opp',
+      },
+      dispute: {
+        title: 'Kortreklamasjon',
+        open: 'Hos banken siden {{time}}',
+        won: 'Avsluttet. Betalingen står',
+        lost: 'Banken ga sjåføren pengene tilbake',
+      },
+      payout: {
+        title: 'Utbetaling',
+        scheduled: 'Overføres {{time}}',
+        waiting: 'Satt på vent',
+        on_its_way: 'På vei',
+        done: 'Overført {{time}}',
+        failed: 'Mislyktes. Operatøren følger det opp',
+        cancelled: 'Sjåføren fikk pengene tilbake',
+        reversed: 'Trukket tilbake etter kortreklamasjon',
+      },
+    },
+    refundReasons: {
+      cancelled: 'Bestillingen ble avbestilt',
+      late_cancellation: 'Sen avbestilling: bare gebyret',
+      rejected: 'Utleieren sa nei',
+      unanswered: 'Utleieren svarte ikke i tide',
+      not_booked: 'Plassen kunne ikke lenger bestilles',
+      by_owner: 'Fra utleieren',
+      claim: 'Sjåføren fikk ikke parkert',
+      by_operator: 'Fra operatøren',
+    },
+    waitingFor: {
+      claim: 'Sjåføren melder at det ikke gikk å parkere',
+      dispute: 'Betalingen er klaget inn til banken',
+      refund: 'En refusjon må gjøres opp først',
+      payouts: 'Utbetalingene dine er satt på pause',
+      operator: 'Overføringen mislyktes. Operatøren følger det opp',
+    },
+    history: {
+      title: 'Betalingshistorikk',
+      emptyTitle: 'Ingen betalinger ennå',
+      emptyMessage: 'Når du betaler for en plass, ser du betalingen og eventuell refusjon her.',
+      findSpace: 'Finn en plass',
+    },
+    payouts: {
+      title: 'Utbetaling',
+      states: {
+        not_started: {
+          name: 'Ikke startet',
+          title: 'Få betalt for plassen din',
+          message:
+            'Sett opp utbetaling før du tar betalt. Ha legitimasjon og kontonummer klart. Gratis plasser trenger ikke oppsett.',
+        },
+        details_needed: {
+          name: 'Ikke fullført',
+          title: 'Oppsettet er ikke ferdig',
+          message: 'Du kan sette pris på plassene dine når Stripe har godkjent deg.',
+        },
+        active: {
+          name: 'Aktiv',
+          title: 'Du er klar til å få betalt',
+          message: 'Du kan sette pris på plassene dine.',
+        },
+        paused: {
+          name: 'På pause',
+          title: 'Stripe har satt utbetalingene på pause',
+          message:
+            'Plassene du tar betalt for, er skjult i søk. Bestillinger står ved lag, og leien holdes av til deg så lenge.',
+        },
+      },
+      needs: {
+        details: 'Stripe trenger flere opplysninger fra deg.',
+        review: 'Stripe kontrollerer opplysningene dine. Du trenger ikke gjøre noe nå.',
+        support: 'Kontakt Stripe for å få vite hvorfor.',
+      },
+      start: 'Sett opp utbetaling',
+      resume: 'Fortsett hos Stripe',
+      done: 'Ferdig',
+      dashboard: 'Åpne Stripe',
+      dashboardDetail: 'Bankkontoen din og utbetalingene til den',
+      stale: 'Stripe svarte ikke, så dette er siste kjente status.',
+      off: 'Denne tjenesten tar ikke imot betaling, så plassene deles gratis.',
+      howItWorks: 'Slik virker det',
+      facts: {
+        rent: {
+          title: 'Du får hele leiebeløpet',
+          detail: 'Sjåføren betaler plattformgebyret i tillegg.',
+        },
+        when: {
+          title: '24 timer etter parkeringen',
+          detail: 'Leien går til Stripe-kontoen din, og derfra til banken.',
+        },
+        stripe: {
+          title: 'Stripe håndterer pengene',
+          detail: 'Du gir legitimasjon og kontonummer til Stripe, ikke til {{product}}.',
+        },
+      },
+    },
+    earnings: {
+      title: 'Inntekter',
+      year: 'År',
+      earnedIn: 'Leie for {{period}}',
+      previous: 'Forrige periode',
+      next: 'Neste periode',
+      byMonth: 'Leie per måned',
+      states: {
+        transferred: 'Overført',
+        waiting: 'Venter',
+        upcoming: 'Kommende',
+        refunded: 'Refundert',
+      },
+      download: 'Last ned {{year}} som CSV',
+      bySpace: 'Per plass',
+      moreSpaces: 'Vis flere plasser',
+      allSpaces: 'Bare {{title}}. Vis alle plasser',
+      bookings: 'Bestillinger',
+      emptyMonth: 'Ingen betalte parkeringer slutter denne måneden.',
+      emptyTitle: 'Ingen inntekter dette året',
+      emptyMessage: 'Når en betalt bestilling av plassen din er bekreftet, ser du leien her.',
+    },
+  },
+};

@@ -1,4 +1,4 @@
-import { osloDate, osloInstant } from '../../domain/time.js';
+import { osloDate, osloInstant } from './time.js';
 
 /** The month `count` months after one such as `2027-02`. */
 export function addMonths(month, count) {
