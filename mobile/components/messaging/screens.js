@@ -1,5 +1,11 @@
 import MessagesScreen from './MessagesScreen';
+import MyRequestScreen from './requests/MyRequestScreen';
+import MyRequestsScreen from './requests/MyRequestsScreen';
+import OpenRequestsScreen from './requests/OpenRequestsScreen';
 
 export default [
   { name: 'Messages', path: 'messages', tab: 'message-text-outline', component: MessagesScreen },
+  { name: 'MyRequests', path: 'requests', component: MyRequestsScreen },
+  { name: 'MyRequest', path: 'requests/:requestId', component: MyRequestScreen },
+  { name: 'OpenRequests', path: 'open-requests', component: OpenRequestsScreen },
 ];
