@@ -23,7 +23,13 @@ const TO_LON_LAT = new Map([
 /** A row that cannot be an address. The import reports it and goes on. */
 export class BadRow extends Error {}
 
-const trimmed = (value) => String(value ?? '').trim();
+const trimmed = (value) =>
+  String(value ?? '')
+    .normalize('NFKC')
+    .trim();
+
+/** A whole number as spreadsheets write it, `25 833` or `25833.0`, without the trimmings. */
+const bareNumber = (value) => trimmed(value).replace(/ (?=\d{3}\b|\D)|[.,]00?$/g, '');
 
 function refuse(column, value, expected) {
   const shown = JSON.stringify(trimmed(value).slice(0, 40));
@@ -31,9 +37,9 @@ function refuse(column, value, expected) {
 }
 
 function optionalName(row, column) {
-  const name = trimmed(row[column]).replace(/\s+/g, ' ').normalize();
+  const name = trimmed(row[column]).replace(/[ \t]+/g, ' ');
   if (name.length > MAX_NAME_LENGTH || /\p{Cc}/u.test(name)) {
-    refuse(column, name, `a name of at most ${MAX_NAME_LENGTH} printable characters`);
+    refuse(column, name, `one line of at most ${MAX_NAME_LENGTH} printable characters`);
   }
   return name || null;
 }
@@ -44,15 +50,16 @@ const requiredName = (row, column) => optionalName(row, column) ?? refuse(column
 const townCase = (name) =>
   name
     ?.toLowerCase()
+    .replace(/[.,]$/, '')
     .replace(/\p{L}+/gu, (word, at) =>
       at > 0 && SMALL_WORDS.has(word) ? word : word[0].toUpperCase() + word.slice(1),
     ) ?? null;
 
 function house(row, numberColumn, letterColumn) {
   const [, digits, ownLetter] =
-    /^(\d{1,5})(?:[.,]0+)?\s*(\p{L}?)$/u.exec(trimmed(row[numberColumn])) ??
+    /^(\d{1,5})(\p{L}?)$/u.exec(bareNumber(row[numberColumn])) ??
     refuse(numberColumn, row[numberColumn], 'a house number');
-  const letter = (trimmed(row[letterColumn]) || ownLetter).normalize().toUpperCase();
+  const letter = (trimmed(row[letterColumn]) || ownLetter).toUpperCase();
   if (!/^\p{L}?$/u.test(letter)) refuse(letterColumn, row[letterColumn], 'one letter or nothing');
   return { number: Number(digits), letter };
 }
@@ -60,8 +67,7 @@ function house(row, numberColumn, letterColumn) {
 // Spreadsheets drop the leading zeros.
 function postcode(row, column) {
   const [, digits] =
-    /^(\d{1,4})(?:[.,]0+)?$/.exec(trimmed(row[column])) ??
-    refuse(column, row[column], 'four digits');
+    /^(\d{1,4})$/.exec(bareNumber(row[column])) ?? refuse(column, row[column], 'four digits');
   return digits.padStart(4, '0');
 }
 
@@ -92,7 +98,7 @@ export const readPlainAddress = (row) => ({
 export function readKartverketAddress(row) {
   if (trimmed(row.adressetype).toLowerCase() === 'matrikkeladresse') return null;
   const toLonLat =
-    TO_LON_LAT.get(trimmed(row.epsg_kode)) ??
+    TO_LON_LAT.get(bareNumber(row.epsg_kode).replace(/\D/g, '')) ??
     refuse('EPSG-kode', row.epsg_kode, [...TO_LON_LAT.keys()].join(', '));
   return {
     street: requiredName(row, 'adressenavn'),

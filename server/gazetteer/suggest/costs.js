@@ -7,7 +7,8 @@ export const COST = {
   unfinished: 0.6,
   laterWord: 0.7,
   /** A name that a house number follows was meant to be whole. */
-  unfinishedBeforeNumber: 1.8,
+  unfinishedBeforeNumber: 1.6,
+  letterLeft: 0.05,
   typo: 2,
   /** The town typed is the place's municipality, or a neighbourhood or town beside it. */
   municipality: 0.2,
@@ -26,3 +27,6 @@ export const COST = {
 
 /** Suggestions this much worse than the first are noise. */
 export const WORST_BEHIND_BEST = 2.5;
+
+/** After a match this good, typos are not looked for. */
+export const TRUSTED_BELOW = 1.2;

@@ -15,19 +15,20 @@ export class Lexicon {
     this.values = this.keys.map((key) => valuesByKey.get(key));
   }
 
-  /** Calls `visit(value, cost, isWhole)` for each key that `text` spells or starts to spell. */
-  search(text, visit) {
-    for (const { from, to, depth, cost, hasTypo } of this.#nodesReached(text)) {
+  /** Calls `visit(value, cost, lettersLeft)` for each key that `text` spells or starts to spell. */
+  search(text, { withTypo }, visit) {
+    const mayHaveTypo = withTypo && text.length >= SHORTEST_WITH_TYPO;
+    for (const { from, to, depth, cost, hasTypo } of this.#nodesReached(text, mayHaveTypo)) {
       const mayContinue = !hasTypo || text.length >= SHORTEST_UNFINISHED_WITH_TYPO;
       for (let i = from; i < to; i++) {
-        const isWhole = this.keys[i].length === depth;
-        if (!isWhole && !mayContinue) break;
-        for (const value of this.values[i]) visit(value, cost, isWhole);
+        const lettersLeft = this.keys[i].length - depth;
+        if (lettersLeft > 0 && !mayContinue) break;
+        for (const value of this.values[i]) visit(value, cost, lettersLeft);
       }
     }
   }
 
-  #nodesReached(text) {
+  #nodesReached(text, mayHaveTypo) {
     const reached = new Map();
     const walk = (node, at, cost, hasTypo) => {
       if (!node) return;
@@ -41,7 +42,7 @@ export class Lexicon {
         if (!text.startsWith(typed, at)) continue;
         walk(this.#follow(node, stored), at + typed.length, cost + COST.respelling, hasTypo);
       }
-      if (hasTypo || text.length < SHORTEST_WITH_TYPO || /\d/.test(text[at])) return;
+      if (hasTypo || !mayHaveTypo || /\d/.test(text[at])) return;
       for (const [next, nextAt] of this.#typos(node, text, at)) {
         walk(next, nextAt, cost + COST.typo, true);
       }

@@ -47,8 +47,9 @@ const pairs = [
   ...ONE_WAY,
 ];
 
-const pairsByInitial = {};
-for (const pair of pairs) (pairsByInitial[pair[0][0]] ??= []).push(pair);
+const pairsByInitial = new Map(
+  pairs.map(([[initial]]) => [initial, pairs.filter(([typed]) => typed[0] === initial)]),
+);
 
 /** The `[typed, stored]` respellings that may start with a letter. */
-export const respellingsFrom = (letter) => pairsByInitial[letter] ?? [];
+export const respellingsFrom = (letter) => pairsByInitial.get(letter) ?? [];
