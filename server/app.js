@@ -72,16 +72,20 @@ function createHttpApp(services, features, extraRoutes) {
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', settings.trustProxy);
   app.use(logRequests(log));
-  app.use(['/api', '/config', '/healthz'], apiHeaders(clock));
-  app.use('/api', routers('direct'));
+  app.use((req, res, next) => {
+    // The app reads the product's time from here.
+    res.setHeader('Date', clock.now().toUTCString());
+    next();
+  });
+  app.use('/api', apiHeaders, routers('direct'));
   app.use('/api', features.accounts.authenticate, userLimits.middleware, jsonBody);
   app.use('/api', createIdempotency(services), routers('api'), refuseUnknownRoute);
   app.use(securityHeaders(settings));
-  app.get('/healthz', async (req, res) => {
+  app.get('/healthz', apiHeaders, async (req, res) => {
     await db.query('select 1');
     res.json({ status: 'ok' });
   });
-  app.get('/config', (req, res) => res.json(publicSettings(settings)));
+  app.get('/config', apiHeaders, (req, res) => res.json(publicSettings(settings)));
   for (const router of [...routers('open'), ...extraRoutes]) app.use(router);
   if (settings.webDir) app.use(serveWebApp(settings.webDir));
   return app.use(refuseUnknownRoute, answerErrors(log));

@@ -16,8 +16,8 @@ const send = fetchBaseQuery({
 // A write that got no clear answer keeps its key, so that trying again cannot do it twice.
 const unansweredKeys = new Map();
 
-function withIdempotencyKey(request) {
-  if (!request.method || request.method === 'GET') return { headers: {}, settle() {} };
+function withIdempotencyKey(request, { type }) {
+  if (type === 'query') return { headers: {}, settle() {} };
   const signature = request.body instanceof FormData ? request.body : JSON.stringify(request);
   const key = unansweredKeys.get(signature) ?? randomUUID();
   unansweredKeys.set(signature, key);
@@ -34,7 +34,7 @@ export async function baseQuery(args, queryApi, extraOptions) {
   const { dispatch, getState, signal } = queryApi;
   const request = typeof args === 'string' ? { url: args } : args;
   const token = selectToken(getState());
-  const { headers, settle } = withIdempotencyKey(request);
+  const { headers, settle } = withIdempotencyKey(request, queryApi);
   if (token) headers.Authorization = `Bearer ${token}`;
 
   const { data, error, meta } = await send({ ...request, headers }, queryApi, extraOptions);
@@ -50,6 +50,6 @@ export async function baseQuery(args, queryApi, extraOptions) {
   noteServerTime(meta.response.headers.get('Date'));
   dispatch(serverAnswered(now()));
   if (!error) return { data };
-  if (error.status === 401 && token === selectToken(getState())) dispatch(sessionEnded());
+  if (error.status === 401 && token && token === selectToken(getState())) dispatch(sessionEnded());
   return { error: error.data?.error ?? { code: error.status === 413 ? 'too_large' : 'internal' } };
 }

@@ -7,7 +7,7 @@ import { forgetToken } from '../platform/tokenStore';
 import { api } from './api';
 import { connectionSlice } from './connectionSlice';
 import { languageSlice } from './languageSlice';
-import { offlineTransforms } from './offlineCache';
+import { keepOfflineAnswers, offlineTransforms } from './offlineCache';
 import { rememberedSlice } from './rememberedSlice';
 import { restoreSession } from './session';
 import { selectToken, sessionEnded, sessionSlice } from './sessionSlice';
@@ -50,6 +50,7 @@ export function createStore() {
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
         wipeAfterSession,
+        keepOfflineAnswers,
         api.middleware,
       ),
   });

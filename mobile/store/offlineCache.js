@@ -1,4 +1,5 @@
 import { createTransform } from 'redux-persist';
+import { api } from './api';
 
 const MAX_SAVED_ANSWERS = 150;
 const offlineEndpoints = new Set();
@@ -22,3 +23,10 @@ export const offlineTransforms = [
   createTransform(saveAnswers, null, { whitelist: ['api'] }),
   createTransform(({ updatedAt }) => ({ updatedAt }), null, { whitelist: ['connection'] }),
 ];
+
+/** RTK Query drops an answer that nobody shows when it goes stale. One kept offline must stay. */
+export const keepOfflineAnswers = (store) => (next) => (action) => {
+  const isRemoval = api.internalActions.removeQueryResult.match(action);
+  const entry = isRemoval && store.getState().api.queries[action.payload.queryCacheKey];
+  return entry && offlineEndpoints.has(entry.endpointName) ? action : next(action);
+};

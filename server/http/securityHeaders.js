@@ -29,10 +29,9 @@ export function securityHeaders({ publicUrl, payments, tileUrl }) {
   });
 }
 
-/** JSON needs none of a page's headers. The app reads the product's time from `Date`. */
-export const apiHeaders = (clock) => (req, res, next) => {
+/** JSON needs none of a page's headers. */
+export function apiHeaders(req, res, next) {
   res.setHeader('Cache-Control', 'no-store');
-  res.setHeader('Date', clock.now().toUTCString());
   res.setHeader('X-Content-Type-Options', 'nosniff');
   next();
-};
+}
