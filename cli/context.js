@@ -21,6 +21,8 @@ async function open(demo, log) {
 export async function withProduct({ demo }, work) {
   const { product, close } = await open(demo, createLog('warn', process.stderr));
   try {
+    // The socket adapter is taking its connection now. Closed before it has one, it never lets go.
+    await product.db.query('select 1');
     return await work(product);
   } finally {
     await close();

@@ -55,6 +55,7 @@ export const LIVE_RULES = {
   OPERATOR_EMAIL: rule('an e-mail address', (value) => readEmail(value).value),
   TILE_URL: matching(/^https?:\/\/[^/\s]+\/.*\{z\}/, 'like https://host/{z}/{x}/{y}.png'),
   TILE_CREDIT: anyText,
+  KARTVERKET_URL: urlLike(/^https?:\/\//, 'a web address'),
 };
 
 /** Each group is set in full or not at all. */
