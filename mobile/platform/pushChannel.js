@@ -12,7 +12,7 @@ const listening = (subscription) => () => subscription.remove();
  * the running app feeds it through `show`.
  */
 export const pushChannel = {
-  /** Asks for permission, if the user has not answered yet. `name` is shown in Android's settings. */
+  /** Asks for permission where the system allows. `name` is shown in Android's settings. */
   async register(name) {
     Notifications.setNotificationHandler({
       handleNotification: async () => ({
@@ -26,8 +26,9 @@ export const pushChannel = {
       name,
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { status } = await Notifications.getPermissionsAsync();
-    if (status === 'undetermined') await Notifications.requestPermissionsAsync();
+    // Android says `denied` even before it has asked, so the status alone will not do.
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (!granted && canAskAgain) await Notifications.requestPermissionsAsync();
   },
 
   onReceive: (handler) =>

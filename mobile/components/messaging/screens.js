@@ -1,4 +1,6 @@
+import ConversationScreen from './chat/ConversationScreen';
 import MessagesScreen from './MessagesScreen';
+import AnswerRequestScreen from './requests/AnswerRequestScreen';
 import MyRequestScreen from './requests/MyRequestScreen';
 import MyRequestsScreen from './requests/MyRequestsScreen';
 import OpenRequestsScreen from './requests/OpenRequestsScreen';
@@ -8,4 +10,6 @@ export default [
   { name: 'MyRequests', path: 'requests', component: MyRequestsScreen },
   { name: 'MyRequest', path: 'requests/:requestId', component: MyRequestScreen },
   { name: 'OpenRequests', path: 'open-requests', component: OpenRequestsScreen },
+  { name: 'AnswerRequest', path: 'open-requests/:requestId', component: AnswerRequestScreen },
+  { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
 ];

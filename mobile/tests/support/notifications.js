@@ -35,7 +35,7 @@ export const clearLastNotificationResponse = () => (device.lastResponse = null);
 export const dismissAllNotificationsAsync = async () => (device.tray = []);
 
 export const getPermissionsAsync = async () => ({
-  status: device.status,
+  canAskAgain: device.status === 'undetermined',
   granted: device.status === 'granted',
 });
 
