@@ -6,9 +6,9 @@ import { ADDRESSES_IN_BOX } from './reverse.js';
 const LAYERS = {
   neighbourhoods: { spanM: 15_000 },
   streets: { spanM: 12_000, most: 800 },
-  streetNames: { spanM: 5000, most: 60, gridCells: 9 },
+  streetNames: { spanM: 5000, most: 60, namesAcross: 9 },
   addresses: { spanM: 900, most: 1000 },
-  places: { most: 30, gridCells: 6, candidates: 3000 },
+  places: { most: 30, namesAcross: 6, candidates: 3000 },
 };
 
 function viewOf(bounds) {
@@ -23,15 +23,18 @@ function viewOf(bounds) {
   };
 }
 
-/** Keeps, in order, each name that has a spot clear of those already kept. */
-function spreadOut(names, spotsOf, view, { most, gridCells }) {
-  const gapM = view.spanM / gridCells;
+/** Keeps, in order, each name that has a spot clear of `taken` and of those already kept. */
+function spreadOut(names, spotsOf, view, { most, namesAcross }, taken = []) {
+  const gapM = view.spanM / namesAcross;
   const kept = [];
-  const isClear = ({ x, y }) => kept.every(({ spot }) => Math.hypot(spot.x - x, spot.y - y) > gapM);
+  const used = [...taken];
+  const isClear = ({ x, y }) => used.every((spot) => Math.hypot(spot.x - x, spot.y - y) > gapM);
   for (const named of names) {
     if (kept.length === most) break;
     const spot = spotsOf(named).find(isClear);
-    if (spot) kept.push({ named, spot });
+    if (!spot) continue;
+    kept.push({ named, spot });
+    used.push(spot);
   }
   return kept;
 }
@@ -64,7 +67,7 @@ function nameSpots({ lines }, view) {
     .sort((a, b) => a.offCentre - b.offCentre);
 }
 
-async function streetLayers(db, view) {
+async function streetLayers(db, view, places) {
   if (view.spanM > LAYERS.streets.spanM) return { streets: [], streetNames: [] };
   const streets = await db.query(
     `select name, size, lines from places
@@ -73,7 +76,14 @@ async function streetLayers(db, view) {
     [view.box, LAYERS.streets.most],
   );
   const toName = view.spanM <= LAYERS.streetNames.spanM ? streets : [];
-  const named = spreadOut(toName, (street) => nameSpots(street, view), view, LAYERS.streetNames);
+  const taken = places.map(({ location }) => view.toXy(location));
+  const named = spreadOut(
+    toName,
+    (street) => nameSpots(street, view),
+    view,
+    LAYERS.streetNames,
+    taken,
+  );
   return {
     streets,
     streetNames: named.map(({ named: { name }, spot }) => ({
@@ -99,9 +109,10 @@ async function addressPoints(db, view) {
 /** What a map without tiles draws inside `{south, west, north, east}`. */
 export async function backdrop(db, bounds) {
   const view = viewOf(bounds);
+  const places = await placeNames(db, view);
   return {
-    places: await placeNames(db, view),
-    ...(await streetLayers(db, view)),
+    places,
+    ...(await streetLayers(db, view, places)),
     addresses: await addressPoints(db, view),
   };
 }

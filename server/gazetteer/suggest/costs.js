@@ -13,10 +13,10 @@ export const COST = {
   /** The town typed is the place's municipality, or a neighbourhood or town beside it. */
   municipality: 0.2,
   nearArea: 1,
-  otherTown: 3.5,
+  otherTown: 3.8,
   otherPostcode: 2.4,
   /** Words after the house number that name no town. */
-  unknownWords: 3,
+  unknownWords: 3.5,
   /** For each tenfold of distance from the centre. */
   distance: 0.35,
   /** Taken off for each tenfold of addresses that a place holds. */
