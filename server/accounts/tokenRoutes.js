@@ -2,13 +2,13 @@ import { createRouter } from '../http/router.js';
 import { apiHeaders } from '../http/securityHeaders.js';
 import { formBody } from './formBody.js';
 
-export function tokenRoutes({ db, clock, oauth, sessions }) {
+export function tokenRoutes({ db, oauth, sessions }) {
   return createRouter()
-    .post('/oauth/token', apiHeaders(clock), formBody, async (req, res) => {
+    .post('/oauth/token', apiHeaders, formBody, async (req, res) => {
       const { status, body } = await oauth.exchange(req.headers, req.body);
       res.status(status).json(body);
     })
-    .post('/oauth/revoke', apiHeaders(clock), formBody, async (req, res) => {
+    .post('/oauth/revoke', apiHeaders, formBody, async (req, res) => {
       const { token } = req.body;
       if (!token) {
         const refusal = {
