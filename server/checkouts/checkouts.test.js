@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
+import { readPriceOre } from '../../domain/typed.js';
 import { assertRefused, startTestServer } from '../../testing/server.js';
 import { oslo, stay } from '../../testing/world.js';
 
@@ -52,13 +53,13 @@ test('a quote bills elapsed hours, across both clock changes', async () => {
 });
 
 test('a price typed with comma or point is the same, and the fee rounds half up', async () => {
-  for (const priceOrePerHour of [1990, 1995]) {
-    const { body } = await quote(driver, EVENING, await world.space(owner, { priceOrePerHour }));
-    assert.deepEqual(
-      amounts(body),
-      priceOrePerHour === 1990 ? [1990, 199, 2189] : [1995, 200, 2195],
-    );
-  }
+  const hourAt = async (typed) => {
+    const place = await world.space(owner, { priceOrePerHour: readPriceOre(typed).value });
+    return amounts((await quote(driver, EVENING, place)).body);
+  };
+  assert.deepEqual(await hourAt('19,90'), [1990, 199, 2189]);
+  assert.deepEqual(await hourAt('19.90'), [1990, 199, 2189]);
+  assert.deepEqual(await hourAt('19,95'), [1995, 200, 2195]);
 });
 
 test('a free space is booked at once, with no payment', async () => {

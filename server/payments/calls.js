@@ -4,7 +4,7 @@ import { MINUTE } from '../../domain/time.js';
 const BATCH = 8;
 // A worker that has not finished by then is taken to have died.
 const LEASE_MS = 30_000;
-// The view payment_problems shows the operator a call that has used these up.
+// After these, a call is tried once a minute.
 const QUICK_ATTEMPTS = 100;
 
 export const isStripeError = (error) => Boolean(error.type?.startsWith('Stripe'));

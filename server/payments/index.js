@@ -1,9 +1,9 @@
 import { historyRoutes } from './history.js';
 import { createIntents } from './intents.js';
 import { createOutcomes } from './outcomes.js';
-import { createProblems } from './problems.js';
 import { numberReceipts } from './receipts.js';
 import { createRefunds } from './refunds.js';
+import { retryPayment } from './retry.js';
 import { pursueTransfers } from './transfers.js';
 
 export function createPayments(services) {
@@ -16,6 +16,6 @@ export function createPayments(services) {
     intents: createIntents(services),
     outcomes,
     oweRefund,
-    problems: createProblems(services, { outcomes, oweRefund }),
+    retry: (paymentId) => retryPayment({ ...services, outcomes, oweRefund }, paymentId),
   };
 }

@@ -119,7 +119,7 @@ $$;
 create trigger append_only before update or delete or truncate on ledger
   for each statement execute function refuse_ledger_change();
 
--- What needs a person: failures that no retry will put right, and calls that keep failing.
+-- What no retry will put right.
 create view payment_problems as
 select payment_id, 'refund_failed' as problem, amount_ore, failure as detail, settled_at as since
 from refunds where status = 'failed' and not retried
@@ -127,12 +127,6 @@ union all
 select payment_id, case status when 'failed' then 'transfer_failed' else status end,
   amount_ore, failure, release_at
 from transfers where status in ('failed', 'reversal_failed')
-union all
-select payment_id, 'refund_stuck', amount_ore, null, created_at
-from refunds where status = 'owed' and due_at is not null and attempts >= 100
-union all
-select payment_id, 'transfer_stuck', amount_ore, waiting_for, release_at
-from transfers where due_at is not null and attempts >= 100
 union all
 select payment_id, 'dispute_open', amount_ore, reason, created_at
 from disputes where status = 'open';

@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+import { startTestServer } from '../../testing/server.js';
+import { movedAtStripe } from '../../testing/stripeBooks.js';
+import { stay } from '../../testing/world.js';
+
+const world = await startTestServer();
+const { db, standIn, product } = world;
+const FAULTS = ['error', 'error_kept', 'error_after', 'timeout_before', 'timeout_after'];
+const LATE = '2027-06-15 09:00';
+const RENT_DUE = '2027-06-16 13:00';
+
+let owner, driver, booking;
+beforeEach(async () => {
+  await world.setStripeFault('none');
+  await standIn.setWebhooks({ mode: 'once' });
+  await standIn.setRefunds({ status: 'succeeded' });
+  // Settles what earlier tests left, so that it cannot use up a fault meant for this one.
+  await world.setClock(RENT_DUE);
+  await world.setClock('2027-06-10 12:00');
+  [owner, driver] = [await world.owner(), await world.driver()];
+  const times = stay('2027-06-15 10:00', '2027-06-15 13:00');
+  booking = await world.book(driver, await world.space(owner), times);
+});
+
+const cancel = () => driver.post(`/api/bookings/${booking.id}/cancel`);
+const atStripe = () => movedAtStripe(standIn, booking);
+const dispute = () => standIn.openDispute({ intentId: booking.payment.processorIntentId });
+const lastRefund = async () => (await standIn.books()).refunds.at(-1);
+const column = async (sql) =>
+  (await db.query(sql, [booking.payment.id])).map((row) => Object.values(row)[0]);
+const ledger = () => column('select kind from ledger where payment_id = $1 order by seq');
+const problems = () => column('select problem from payment_problems where payment_id = $1');
+
+async function states(kind) {
+  const { money } = await owner.get(`/api/bookings/${booking.id}`);
+  return money.filter((line) => line.kind === kind).map(({ state }) => state);
+}
+
+async function retry() {
+  await product.features.payments.retry(booking.payment.id);
+  await product.sweep.settle();
+}
+
+for (const fault of FAULTS) {
+  test(`a refund and a transfer each happen once through ${fault}, with no webhook`, async () => {
+    await standIn.setWebhooks({ mode: 'never' });
+    await world.setClock(LATE);
+    await world.setStripeFault(fault);
+    assert.equal((await cancel()).status, 'cancelled');
+    assert.deepEqual(await states('refund'), ['on_its_way']);
+    await standIn.setFault({ fault, only: 'POST /v1/transfers' });
+    await world.setClock(RENT_DUE);
+    await world.setStripeFault('none');
+    assert.deepEqual(await atStripe(), { refunds: [600], transfers: [6000] });
+    assert.deepEqual((await ledger()).sort(), ['charge', 'refund', 'transfer']);
+  });
+}
+
+test('a refund whose key has lapsed in a long outage is not made again', async () => {
+  await standIn.setWebhooks({ mode: 'never' });
+  await world.setClock(LATE);
+  await world.setStripeFault('timeout_after');
+  await cancel();
+  await world.setClock('2027-06-20 12:00');
+  await world.setStripeFault('none');
+  assert.deepEqual(await atStripe(), { refunds: [600], transfers: [6000] });
+});
+
+test('a pending refund is on its way until Stripe settles it, webhook or not', async () => {
+  await standIn.setRefunds({ status: 'pending' });
+  await standIn.setWebhooks({ mode: 'never' });
+  await cancel();
+  await standIn.settleRefund({ id: (await lastRefund()).id, status: 'succeeded' });
+  assert.deepEqual(await states('refund'), ['on_its_way']);
+  await world.setClock('2027-06-10 13:00');
+  assert.deepEqual(await states('refund'), ['done']);
+});
+
+test('a refund that fails stops the rent until the operator retries it', async () => {
+  await world.setClock(LATE);
+  await standIn.setWebhooks({ mode: 'held' });
+  await cancel();
+  await standIn.settleRefund({ id: (await lastRefund()).id, status: 'failed' });
+  await standIn.releaseWebhooks({ order: 'reversed' });
+  await world.setClock(RENT_DUE);
+  const [payment] = (await driver.get('/api/payments')).items;
+  assert.deepEqual(
+    [payment.refundedOre, await states('refund'), await states('payout'), await problems()],
+    [0, ['failed'], ['waiting'], ['refund_failed']],
+  );
+  await retry();
+  await retry();
+  assert.deepEqual([await states('refund'), await problems()], [['failed', 'done'], []]);
+  assert.deepEqual(await ledger(), ['charge', 'refund', 'refund_failure', 'refund', 'transfer']);
+});
+
+test('a dispute stops the rent until it is won, though both its webhooks are lost', async () => {
+  await standIn.setWebhooks({ mode: 'never' });
+  const { id } = await dispute();
+  await world.setClock(RENT_DUE);
+  assert.deepEqual([(await atStripe()).transfers, await problems()], [[], ['dispute_open']]);
+  await standIn.closeDispute({ id, status: 'won' });
+  await world.setClock('2027-06-16 14:00');
+  assert.deepEqual([(await atStripe()).transfers, await problems()], [[6000], []]);
+});
+
+test('a lost dispute reverses a transfer already made, once', async () => {
+  await world.setClock(RENT_DUE);
+  const { id } = await dispute();
+  await standIn.setFault({ fault: 'error_after', only: 'reversals' });
+  await standIn.closeDispute({ id, status: 'lost' });
+  await world.setStripeFault('none');
+  assert.deepEqual(await ledger(), ['charge', 'transfer', 'chargeback', 'reversal']);
+  assert.deepEqual([await states('payout'), await states('dispute')], [['reversed'], ['lost']]);
+});
+
+for (const [status, refunds] of Object.entries({ won: [6600], lost: [] })) {
+  test(`a refund waits for a dispute, and the driver gets the money once if it is ${status}`, async () => {
+    await standIn.setWebhooks({ mode: 'never' });
+    const { id } = await dispute();
+    await cancel();
+    assert.deepEqual(await states('refund'), ['on_its_way']);
+    await standIn.setWebhooks({ mode: 'once' });
+    await standIn.closeDispute({ id, status });
+    await world.setClock(RENT_DUE);
+    assert.deepEqual([await atStripe(), await problems()], [{ refunds, transfers: [] }, []]);
+  });
+}
+
+test('rent waits while the owner cannot be paid', async () => {
+  const { accountId: id } = await product.features.payouts.refresh(owner.id);
+  await standIn.setAccount({ id, state: 'paused' });
+  await world.setClock(RENT_DUE);
+  assert.deepEqual(await states('payout'), ['waiting']);
+  await standIn.setAccount({ id, state: 'active' });
+  await world.setClock('2027-06-16 14:00');
+  assert.deepEqual((await atStripe()).transfers, [6000]);
+});
+
+test('a transfer that Stripe refuses is left for the operator', async () => {
+  const setCharge = (id) =>
+    db.query('update payments set processor_charge_id = $2 where id = $1', [
+      booking.payment.id,
+      id,
+    ]);
+  const [chargeId] = await column('select processor_charge_id from payments where id = $1');
+  await setCharge('ch_unknown');
+  await world.setClock(RENT_DUE);
+  assert.deepEqual([await states('payout'), await problems()], [['failed'], ['transfer_failed']]);
+  await setCharge(chargeId);
+  await retry();
+  assert.deepEqual([(await atStripe()).transfers, await problems()], [[6000], []]);
+});
+
+test('a refund made at Stripe is recorded, and nothing is refunded beyond the charge', async () => {
+  const { processorIntentId } = booking.payment;
+  await standIn.client.refunds.create({ payment_intent: processorIntentId, amount: 1000 });
+  await product.sweep.settle();
+  assert.equal((await cancel()).payment.refundedOre, 6600);
+  assert.deepEqual((await atStripe()).refunds, [1000, 5600]);
+});
+
+test('rent still reaches an owner who has deleted their account', async () => {
+  await world.setClock('2027-06-15 14:00');
+  await owner.delete('/api/me');
+  await world.setClock(RENT_DUE);
+  assert.deepEqual((await atStripe()).transfers, [6000]);
+});
+
+test('payment history pages what its user paid, latest first', async () => {
+  await cancel();
+  const later = await world.book(driver, booking.space, { start: booking.start, end: booking.end });
+  const first = await driver.get('/api/payments', { limit: 1 });
+  const second = await driver.get('/api/payments', { limit: 1, cursor: first.nextCursor });
+  assert.deepEqual(
+    [...first.items, ...second.items].map(({ bookingId, money }) => [bookingId, money.length]),
+    [
+      [later.id, 1],
+      [booking.id, 2],
+    ],
+  );
+  assert.deepEqual((await owner.get('/api/payments')).items, []);
+});
+
+test('the database refuses any change to the ledger', async () => {
+  for (const sql of ['update ledger set amount_ore = 1', 'delete from ledger', 'truncate ledger']) {
+    await assert.rejects(db.query(sql), /append-only/);
+  }
+});
