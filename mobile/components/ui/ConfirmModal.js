@@ -11,6 +11,7 @@ export default function ConfirmModal(props) {
     title,
     message,
     confirmTitle,
+    closeTitle,
     destructive,
     disabled,
     writes = true,
@@ -38,7 +39,7 @@ export default function ConfirmModal(props) {
         onPress={confirm.run}
       />
       <Button
-        title={t('common.cancel')}
+        title={closeTitle ?? t('common.cancel')}
         variant={destructive ? 'secondary' : 'plain'}
         onPress={onClose}
       />

@@ -31,6 +31,7 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   default: { executionEnvironment: 'standalone', expoConfig: require('../../app.config') },
 }));
+jest.mock('expo-notifications', () => require('./notifications'));
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();

@@ -1,0 +1,2 @@
+export const otherRole = ({ role }) => (role === 'driver' ? 'owner' : 'driver');
+export const otherParty = (booking) => booking[otherRole(booking)];
