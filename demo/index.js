@@ -32,6 +32,7 @@ export async function startDemo(options) {
   const { db, log, port = 0, lanAddress, dataDir, standInUrl, mailer = null } = options;
   await migrate(db, 'demo');
   const clock = createDemoClock();
+  if (options.stoppedAt) clock.stopAt(options.stoppedAt);
   const standIn = await connectStandIn({ dataDir, clock, url: standInUrl });
 
   const httpServer = await listen(port, lanAddress ? '0.0.0.0' : '127.0.0.1');
