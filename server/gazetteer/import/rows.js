@@ -25,6 +25,7 @@ export class BadRow extends Error {}
 
 const trimmed = (value) =>
   String(value ?? '')
+    .replaceAll('´', "'")
     .normalize('NFKC')
     .trim();
 

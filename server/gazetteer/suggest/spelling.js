@@ -3,9 +3,9 @@ const NEIGHBOURS_LETTERS = { ä: 'æ', ö: 'ø', đ: 'd', ŋ: 'n', ŧ: 't', ß: 
 /** Lower-case words and numbers, without punctuation or accents. Æ, ø and å stay. */
 export function wordsOf(text) {
   const plain = text
+    .replace(/['’´`]/g, '')
     .normalize('NFKC')
     .toLowerCase()
-    .replace(/['’´`]/g, '')
     .replace(
       /[^ -~æøå]/gu,
       (letter) => NEIGHBOURS_LETTERS[letter] ?? letter.normalize('NFD').charAt(0),
