@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { acceptance, offerScene, requestParking, sendOffer } from '../../testing/offers.js';
 import { assertRefused, startTestServer } from '../../testing/server.js';
+import { postForm } from '../../testing/signIn.js';
 import { connect } from '../../testing/sockets.js';
 import { stay } from '../../testing/world.js';
 
@@ -200,10 +201,7 @@ test('a block hides and closes the conversation for both, on open sockets too', 
 
 test('signing out closes the socket', { timeout: 10_000 }, async () => {
   const { driver, driverSocket } = await chat();
-  await fetch(`${world.url}/oauth/revoke`, {
-    method: 'POST',
-    body: new URLSearchParams({ token: driver.token, client_id: 'naboplass' }),
-  });
+  await postForm(`${world.url}/oauth/revoke`, { token: driver.token, client_id: 'naboplass' });
   await driverSocket.closed();
   await assert.rejects(connect(world.url, driver), /unauthenticated/);
 });

@@ -3,6 +3,7 @@ import MessagesScreen from './MessagesScreen';
 import AnswerRequestScreen from './requests/AnswerRequestScreen';
 import MyRequestScreen from './requests/MyRequestScreen';
 import MyRequestsScreen from './requests/MyRequestsScreen';
+import OfferDetailScreen from './requests/OfferDetailScreen';
 import OpenRequestsScreen from './requests/OpenRequestsScreen';
 
 export default [
@@ -12,4 +13,5 @@ export default [
   { name: 'OpenRequests', path: 'open-requests', component: OpenRequestsScreen },
   { name: 'AnswerRequest', path: 'open-requests/:requestId', component: AnswerRequestScreen },
   { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
+  { name: 'OfferDetail', path: 'offers/:offerId', component: OfferDetailScreen },
 ];

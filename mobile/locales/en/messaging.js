@@ -6,6 +6,8 @@ export default {
       where: 'Near which address?',
       radius: 'How far away can it be?',
       when: 'When?',
+      whenHelp: 'Owners can answer until the start.',
+      needsVehicle: 'Add a vehicle first.',
       note: 'Note to the owners (optional)',
       privacy:
         'Owners see the street, the times, the size of your vehicle and your note. They do not see the house number, your plate or your phone number.',
@@ -51,7 +53,6 @@ export default {
       more: 'There are more offers here',
       hiddenSpace: 'The space is no longer available',
       distance: '{{distance}} from the address',
-      when: 'When',
       owner: 'Owner',
       expires: 'Answer by',
       viewSpace: 'View the space',
@@ -120,6 +121,7 @@ export default {
       message: 'New message',
     },
   },
+  reasons: { choose_request_address: 'Choose an address from the list' },
   errors: {
     over_limit_open_requests: 'You have 10 open requests. Withdraw one before you send another.',
     over_limit_offers: 'You have sent 10 offers on this request, which is the limit.',

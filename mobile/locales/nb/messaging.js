@@ -6,6 +6,8 @@ export default {
       where: 'Nær hvilken adresse?',
       radius: 'Hvor langt unna kan plassen være?',
       when: 'Når?',
+      whenHelp: 'Utleierne kan svare frem til starttidspunktet.',
+      needsVehicle: 'Legg til et kjøretøy først.',
       note: 'Beskjed til utleierne (valgfritt)',
       privacy:
         'Utleierne ser gaten, tidsrommet, størrelsen på kjøretøyet og beskjeden din. De ser ikke husnummer, registreringsnummer eller telefonnummer.',
@@ -51,7 +53,6 @@ export default {
       more: 'Her finner du flere tilbud',
       hiddenSpace: 'Plassen er ikke lenger tilgjengelig',
       distance: '{{distance}} fra adressen',
-      when: 'Når',
       owner: 'Utleier',
       expires: 'Svarfrist',
       viewSpace: 'Se plassen',
@@ -120,6 +121,7 @@ export default {
       message: 'Ny melding',
     },
   },
+  reasons: { choose_request_address: 'Velg en adresse fra listen' },
   errors: {
     over_limit_open_requests: 'Du har 10 åpne forespørsler. Trekk en av dem før du sender en ny.',
     over_limit_offers: 'Du har sendt 10 tilbud på denne forespørselen, og kan ikke sende flere.',

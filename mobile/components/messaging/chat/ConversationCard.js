@@ -27,13 +27,9 @@ export default function ConversationCard({ conversation }) {
   const at = lastMessage?.createdAt ?? createdAt;
   const subject = [spaceTitle, start && format.day(start)].filter(Boolean).join(' · ');
   const preview = previewOf(conversation, t);
-  const title = unreadCount ? t('common.tabWithBadge', { title: name, count: unreadCount }) : name;
 
   return (
-    <Card
-      label={[title, subject, preview].join('. ')}
-      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-    >
+    <Card onPress={() => navigation.navigate('Conversation', { conversationId: id })}>
       <Stack row>
         <Avatar name={name} size={50} />
         <Stack grow gap={2}>
