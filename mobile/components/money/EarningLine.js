@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import Card from '../ui/Card';
 import Stack from '../ui/Stack';
@@ -21,21 +22,27 @@ export default function EarningLine({ line, onPress }) {
   return (
     <Card onPress={onPress}>
       <Stack gap="sm">
-        <Stack row>
-          <Stack grow gap={0}>
-            <Text variant="rowStrong">{line.spaceTitle}</Text>
-            <Text variant="caption">{format.stay(line)}</Text>
+        <Stack gap={0}>
+          <Stack row spread>
+            <Text variant="rowStrong" style={styles.wrapping}>
+              {line.spaceTitle}
+            </Text>
+            <Text
+              variant="figure"
+              color={state === 'refunded' ? 'secondary' : undefined}
+              style={styles.amount}
+            >
+              {format.money(line.amountOre)}
+            </Text>
           </Stack>
-          <Text variant="figure" color={state === 'refunded' ? 'secondary' : undefined}>
-            {format.money(line.amountOre)}
-          </Text>
+          <Text variant="caption">{format.stay(line)}</Text>
         </Stack>
         <Stack row wrap gap="sm">
           <StatusPill
             text={t(`money.earnings.states.${state}`)}
             tone={EARNING_STATES[state].tone}
           />
-          <Text variant="caption" style={{ flexShrink: 1 }}>
+          <Text variant="caption" style={styles.wrapping}>
             {outlook()}
           </Text>
         </Stack>
@@ -43,3 +50,5 @@ export default function EarningLine({ line, onPress }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1 }, amount: { flexShrink: 0 } });

@@ -34,7 +34,7 @@ export default {
       },
       payout: {
         title: 'Payout',
-        scheduled: 'Due {{time}}',
+        scheduled: 'Goes to you {{time}}',
         waiting: 'On hold',
         on_its_way: 'On its way',
         done: 'Transferred {{time}}',
