@@ -53,8 +53,7 @@ function makers(world, { owner, driver, marketplace }) {
   const listing = { marketplaceId: marketplace.id, title, address, location, rules, accessNote };
   const space = (fields) => world.space(owner, { ...listing, ...fields });
   const booking = async (times, fields) => world.book(driver, await space(fields), times);
-  const request = () =>
-    requestParking(driver, { centre: location, note: DETAILS.driver.requestNote });
+  const request = () => requestParking(driver, { note: DETAILS.driver.requestNote });
 
   async function activeBooking() {
     const made = await booking(UNDER_WAY);

@@ -9,7 +9,7 @@ export const {
   useDecideClaimMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    /** `list` is `members`, `spaces`, `reports` or `claims`. */
+    /** `list` is `members`, `listings`, `reports` or `claims`. */
     adminList: build.infiniteQuery({
       ...paged(({ marketplaceId, list, ...params }) => ({
         url: `/api/marketplaces/${marketplaceId}/${list}`,
@@ -24,7 +24,7 @@ export const {
     }),
     removeListing: build.mutation({
       query: ({ marketplaceId, spaceId }) =>
-        remove(`/api/marketplaces/${marketplaceId}/spaces/${spaceId}`),
+        remove(`/api/marketplaces/${marketplaceId}/listings/${spaceId}`),
       invalidatesTags: ['Marketplace', 'Space'],
     }),
     resolveReport: build.mutation({

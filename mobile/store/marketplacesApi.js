@@ -8,6 +8,7 @@ const invalidatesTags = onSuccess(['Marketplace', 'Space', 'Request']);
 export const {
   useMarketplacesInfiniteQuery,
   useMarketplaceQuery,
+  useMarketplaceSpacesInfiniteQuery,
   useSaveMarketplaceMutation,
   useJoinMarketplaceMutation,
   useLeaveMarketplaceMutation,
@@ -19,6 +20,10 @@ export const {
       providesTags: ['Marketplace'],
     }),
     marketplace: build.query({ query: pathOf, providesTags: ['Marketplace'] }),
+    marketplaceSpaces: build.infiniteQuery({
+      ...paged((id) => ({ url: `${pathOf(id)}/spaces` })),
+      providesTags: ['Space'],
+    }),
     saveMarketplace: build.mutation({
       query: ({ id, ...body }) => (id ? patch(pathOf(id), body) : post('/api/marketplaces', body)),
       invalidatesTags,

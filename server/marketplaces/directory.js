@@ -8,8 +8,20 @@ import { presentMarketplace } from './present.js';
 const countOf = (status) =>
   `(select count(*) from memberships where marketplace_id = m.id and status = '${status}')`;
 
+const ADMIN_WORK = `case when ms.role = 'admin' then json_build_object(
+  'pendingCount', ${countOf('pending')},
+  'openReportCount', (
+    select count(*) from reports r join report_handlers h on h.report_id = r.id
+    where r.marketplace_id = m.id and r.status = 'open' and h.user_id = $1
+  ),
+  'openClaimCount', (
+    select count(*) from claim_deciders
+    where marketplace_id = m.id and status = 'open' and user_id = $1
+  )
+) end`;
+
 const COLUMNS = `m.*, ms.marketplace_id, ms.user_id, ms.role, ms.status, ms.note, ms.requested_at,
-  ms.decided_at, ${countOf('approved')} as member_count, ${countOf('pending')} as pending_count`;
+  ms.decided_at, ${countOf('approved')} as member_count, ${ADMIN_WORK} as admin_work`;
 
 const WITH_MEMBERSHIP = `marketplaces m
   left join memberships ms on ms.marketplace_id = m.id and ms.user_id = $1`;

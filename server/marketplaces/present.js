@@ -1,4 +1,4 @@
-import { isAdmin, isMember, reapplyTime } from '../../domain/membership.js';
+import { isMember, reapplyTime } from '../../domain/membership.js';
 import { toIso } from '../../domain/time.js';
 import { presentPerson } from '../accounts/present.js';
 
@@ -38,6 +38,6 @@ export function presentMarketplace(row) {
       createdBy: row.createdBy,
       memberCount: row.memberCount,
     }),
-    ...(isAdmin(membership) && { pendingCount: row.pendingCount }),
+    ...row.adminWork,
   };
 }

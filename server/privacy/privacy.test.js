@@ -21,14 +21,14 @@ async function register(world, { displayName, email }) {
   return { ...client, id, token };
 }
 
-/** The details that stand in any row of any table, as `table: detail`. */
+/** The details that stand in any row of any table, each with its table. */
 async function scan(db, details) {
   const tables = await db.query(`select tablename from pg_tables where schemaname = 'public'`);
   const hits = [];
   for (const { tablename } of tables) {
     const rows = await db.query(
-      `select detail from unnest($1::text[]) detail
-       where exists (select from "${tablename}" t where strpos(to_jsonb(t)::text, detail) > 0)`,
+      `with rows as materialized (select t::text from "${tablename}" t)
+       select distinct detail from rows, unnest($1::text[]) detail where strpos(t, detail) > 0`,
       [details],
     );
     hits.push(...rows.map(({ detail }) => ({ table: tablename, detail })));
@@ -103,7 +103,7 @@ for (const [role, otherRole] of [
     );
     await assertRefused(user.send('GET', '/api/me'), 401, 'unauthenticated');
     await assertScreensOpen(scene[otherRole], scene, role);
-    for (const list of ['reports', 'claims', 'spaces', 'members']) {
+    for (const list of ['reports', 'claims', 'listings', 'members']) {
       await scene.admin.get(`/api/marketplaces/${scene.marketplace.id}/${list}`);
     }
 
@@ -126,13 +126,14 @@ test('the Stripe customer is removed after a deletion, once Stripe answers', asy
     await world.space(await world.owner()),
     NEXT_WEEK,
   );
-  const isGone = async () => (await world.product.stripe.customers.retrieve(customerId)).deleted;
+  const isGone = async () =>
+    (await world.product.stripe.customers.list()).data.every(({ id }) => id !== customerId);
 
   await world.setStripeFault('error');
   await driver.delete('/api/me');
   await world.setClock('2027-02-01 12:01');
   await world.setStripeFault('none');
-  assert.ok(!(await isGone()));
+  assert.equal(await isGone(), false);
 
   await world.setClock('2027-02-01 12:11');
   assert.equal(await isGone(), true);

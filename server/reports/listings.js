@@ -1,13 +1,25 @@
+import { found } from '../../domain/refusal.js';
 import { personJson } from '../accounts/present.js';
 
-/** Blocks do not count here, or an owner could escape order by blocking the admins. */
-export const listingsForAdmin = (db, { marketplaceId }, limit, after) =>
-  db.query(
-    `select s.*, state.hidden_reason, ${personJson('owner')} as owner
+const fetchSpaces =
+  (condition) =>
+  (db, { marketplaceId, viewerId }, limit, after) =>
+    db.query(
+      `select s.*, a.hidden_reason, ${personJson('owner')} as owner
      from spaces s
-     join space_states state on state.space_id = s.id
+     join space_access($2) a on a.space_id = s.id
      join users owner on owner.id = s.owner_id
-     where s.marketplace_id = $1 and s.removed_by is null and s.seq > $2
-     order by s.seq limit $3`,
-    [marketplaceId, after ?? 0, limit],
+     where s.marketplace_id = $1 and ${condition} and s.seq > $3
+     order by s.seq limit $4`,
+      [marketplaceId, viewerId, after ?? 0, limit],
+    );
+
+export const spacesOnOffer = fetchSpaces('a.is_offered');
+
+/** Blocks do not count here, or an owner could escape order by blocking the admins. */
+export const listingsForAdmin = fetchSpaces('s.removed_by is null');
+
+export const requireUsable = async (db, viewerId, marketplaceId) =>
+  found(
+    await db.one('select from usable_marketplaces($1) where id = $2', [viewerId, marketplaceId]),
   );

@@ -25,6 +25,7 @@ export const presentClaim = (row) => ({
   text: row.text,
   objection: row.objection,
   createdAt: row.createdAt,
+  decideBy: row.decideBy,
   spaceTitle: row.spaceTitle,
   start: row.startAt,
   end: row.endAt,
@@ -34,7 +35,7 @@ export const presentClaim = (row) => ({
   owner: presentPerson(row.owner),
 });
 
-export const presentAdminListing = (row) => ({
+export const presentOwnedListing = (row) => ({
   ...presentListing(row),
   owner: presentPerson(row.owner),
   isListed: row.hiddenReason === null,

@@ -12,12 +12,12 @@ const OPEN_REPORTS = `
   join users subject on subject.id = r.subject_id
   where r.status = 'open'`;
 
-export const reportsForAdmin = (db, { marketplaceId, adminId }, limit, after) =>
+export const reportsForAdmin = (db, { marketplaceId, viewerId }, limit, after) =>
   db.query(
     `${OPEN_REPORTS} and r.marketplace_id = $1 and r.seq > $3
        and exists (select from report_handlers where report_id = r.id and user_id = $2)
      order by r.seq limit $4`,
-    [marketplaceId, adminId, after ?? 0, limit],
+    [marketplaceId, viewerId, after ?? 0, limit],
   );
 
 /** The open reports that no admin can handle or, with `all`, every one. */
@@ -34,7 +34,7 @@ export async function resolveReport(db, { reportId, adminId = null, now }) {
     `update reports r set status = 'resolved', resolved_at = coalesce(resolved_at, $3),
        resolved_by = case when status = 'open' then $2::uuid else resolved_by end
      where id = $1
-       and ($2 is null or exists (select from report_handlers where report_id = r.id and user_id = $2))
+       and ($2::uuid is null or exists (select from report_handlers where report_id = r.id and user_id = $2))
      returning *`,
     [reportId, adminId, now],
   );

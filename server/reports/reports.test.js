@@ -89,10 +89,10 @@ test('reports are refused about oneself, without a reason, and past 20 a day', a
 
 test('an admin removes a listing for good, even when blocked, and its booking stands', async () => {
   const { admin, owner, driver, path, space, booking, list } = await administered();
-  const isListed = async () => (await list(admin, 'spaces')).some(({ id }) => id === space.id);
+  const isListed = async () => (await list(admin, 'listings')).some(({ id }) => id === space.id);
   await owner.put(`/api/blocks/${admin.id}`);
   assert.equal(await isListed(), true);
-  await admin.delete(`${path}/spaces/${space.id}`);
+  await admin.delete(`${path}/listings/${space.id}`);
   assert.equal(await isListed(), false);
   await assertRefused(
     owner.send('PATCH', `/api/spaces/${space.id}`, { active: true }),

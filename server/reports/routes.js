@@ -7,17 +7,19 @@ import { requireAdmin } from '../marketplaces/access.js';
 import { lockSpace } from '../spaces/access.js';
 import { claimsForAdmin, requireDecider } from './claims.js';
 import { fileReport } from './filing.js';
-import { listingsForAdmin } from './listings.js';
-import { presentAdminListing, presentClaim, presentForAdmin, presentOwnReport } from './present.js';
+import { listingsForAdmin, requireUsable, spacesOnOffer } from './listings.js';
+import { presentOwnedListing, presentClaim, presentForAdmin, presentOwnReport } from './present.js';
 import { reportsForAdmin, resolveReport } from './queue.js';
 
 export function reportRoutes({ db, clock, spaces, bookings }) {
-  const adminList = (fetchRows, present) => async (req, res) => {
-    const scope = { marketplaceId: req.params.id, adminId: req.user.id };
-    await requireAdmin(db, scope.adminId, scope.marketplaceId);
-    const fetch = (...page) => fetchRows(db, scope, ...page);
-    res.json(await listPage(req.query, { key: { seq: 'integer' }, fetch, present }));
-  };
+  const listOf =
+    (fetchRows, present, admit = requireAdmin) =>
+    async (req, res) => {
+      const scope = { marketplaceId: req.params.id, viewerId: req.user.id };
+      await admit(db, scope.viewerId, scope.marketplaceId);
+      const fetch = (...page) => fetchRows(db, scope, ...page);
+      res.json(await listPage(req.query, { key: { seq: 'integer' }, fetch, present }));
+    };
 
   return createRouter()
     .post('/reports', async (req, res) => {
@@ -25,12 +27,12 @@ export function reportRoutes({ db, clock, spaces, bookings }) {
       const report = await fileReport(db, { reporterId: req.user.id, input, now: clock.now() });
       res.status(201).json(presentOwnReport(report));
     })
-    .get('/marketplaces/:id/reports', adminList(reportsForAdmin, presentForAdmin))
+    .get('/marketplaces/:id/reports', listOf(reportsForAdmin, presentForAdmin))
     .post('/reports/:id/resolve', async (req, res) => {
       await resolveReport(db, { reportId: req.params.id, adminId: req.user.id, now: clock.now() });
       res.status(204).end();
     })
-    .get('/marketplaces/:id/claims', adminList(claimsForAdmin, presentClaim))
+    .get('/marketplaces/:id/claims', listOf(claimsForAdmin, presentClaim))
     .post('/claims/:id/decision', async (req, res) => {
       const [bookingId, adminId] = [req.params.id, req.user.id];
       const { decision } = parse(claimDecisionSchema, req.body);
@@ -40,8 +42,9 @@ export function reportRoutes({ db, clock, spaces, bookings }) {
       });
       res.status(204).end();
     })
-    .get('/marketplaces/:id/spaces', adminList(listingsForAdmin, presentAdminListing))
-    .delete('/marketplaces/:id/spaces/:spaceId', async (req, res) => {
+    .get('/marketplaces/:id/spaces', listOf(spacesOnOffer, presentOwnedListing, requireUsable))
+    .get('/marketplaces/:id/listings', listOf(listingsForAdmin, presentOwnedListing))
+    .delete('/marketplaces/:id/listings/:spaceId', async (req, res) => {
       const { id, spaceId } = req.params;
       await db.tx(async (tx) => {
         await requireAdmin(tx, req.user.id, id);

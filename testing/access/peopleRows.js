@@ -64,6 +64,9 @@ const MARKETPLACES = [
     spends: true,
   }),
   own('POST /api/marketplaces/:id/leave', 'neighbour', 204, about(marketplace), { spends: true }),
+  row('GET /api/marketplaces/:id/spaces', 'driver', 200, 404, about(marketplace), {
+    except: { blocked: 200 },
+  }),
   adminList('members'),
   row('PATCH /api/marketplaces/:id/members/:userId', 'admin', 200, 403, async (s) => ({
     params: { id: s.marketplace.id, userId: (await applicant(s)).id },
@@ -94,13 +97,13 @@ const REPORTS = [
     404,
     about((s) => s.make.claim(), { body: { decision: 'refund' } }),
   ),
-  adminList('spaces'),
-  row('DELETE /api/marketplaces/:id/spaces/:spaceId', 'admin', 204, 403, async (s) => ({
+  adminList('listings'),
+  row('DELETE /api/marketplaces/:id/listings/:spaceId', 'admin', 204, 403, async (s) => ({
     params: { id: s.marketplace.id, spaceId: (await s.make.space()).id },
   })),
   // An admin's own marketplace opens no door to another's spaces.
   row(
-    'DELETE /api/marketplaces/:id/spaces/:spaceId',
+    'DELETE /api/marketplaces/:id/listings/:spaceId',
     'admin',
     403,
     403,

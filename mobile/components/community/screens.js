@@ -1,5 +1,21 @@
-import ProfileScreen from './ProfileScreen';
+import AdminListScreen from './admin/AdminListScreen';
+import AdminOverviewScreen from './admin/AdminOverviewScreen';
+import MarketplaceDetailScreen from './marketplaces/MarketplaceDetailScreen';
+import MarketplacesScreen from './marketplaces/MarketplacesScreen';
+import AboutScreen from './profile/AboutScreen';
+import BlockedUsersScreen from './profile/BlockedUsersScreen';
+import ProfileScreen from './profile/ProfileScreen';
 
 export default [
   { name: 'Profile', path: 'profile', tab: 'account-outline', component: ProfileScreen },
+  { name: 'BlockedUsers', path: 'blocked', component: BlockedUsersScreen },
+  { name: 'About', path: 'about', component: AboutScreen },
+  { name: 'Marketplaces', path: 'marketplaces', component: MarketplacesScreen },
+  {
+    name: 'MarketplaceDetail',
+    path: 'marketplaces/:marketplaceId',
+    component: MarketplaceDetailScreen,
+  },
+  { name: 'AdminOverview', path: 'admin', component: AdminOverviewScreen },
+  { name: 'AdminList', path: 'admin/:marketplaceId/:section', component: AdminListScreen },
 ];

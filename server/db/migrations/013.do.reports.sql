@@ -25,3 +25,12 @@ create view report_handlers as
 select r.id as report_id, a.user_id
 from reports r
 join marketplace_admins a on a.marketplace_id = r.marketplace_id and a.user_id <> r.subject_id;
+
+-- Who may decide each "I could not park", besides the operator.
+create view claim_deciders as
+select c.booking_id, c.status, a.marketplace_id, a.user_id
+from claims c
+join bookings b on b.id = c.booking_id
+join spaces s on s.id = b.space_id
+join marketplace_admins a
+  on a.marketplace_id = s.marketplace_id and a.user_id not in (b.driver_id, b.owner_id);

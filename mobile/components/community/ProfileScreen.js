@@ -1,7 +1,0 @@
-import { useTranslation } from 'react-i18next';
-import Screen from '../ui/Screen';
-
-export default function ProfileScreen() {
-  const { t } = useTranslation();
-  return <Screen heading={t('common.tabs.Profile')} />;
-}

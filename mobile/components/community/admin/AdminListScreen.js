@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { useAdminListInfiniteQuery } from '../../../store/adminApi';
+import { useMarketplaceQuery } from '../../../store/marketplacesApi';
+import EmptyState from '../../ui/EmptyState';
+import ListScreen from '../../ui/ListScreen';
+import { SECTIONS } from './sections';
+
+export default function AdminListScreen({ route }) {
+  const { t } = useTranslation();
+  const { marketplaceId } = route.params;
+  const section = Object.hasOwn(SECTIONS, route.params.section) ? route.params.section : 'pending';
+  const { icon, request, key, ItemCard } = SECTIONS[section];
+  const { currentData: marketplace } = useMarketplaceQuery(marketplaceId);
+  const query = useAdminListInfiniteQuery({ marketplaceId, ...request });
+  const isDismissed = query.error?.code === 'forbidden';
+
+  return (
+    <ListScreen
+      title={t(`community.admin.sections.${section}.title`)}
+      heading={marketplace?.name}
+      query={isDismissed ? { ...query, currentData: undefined } : query}
+      keyOf={(item) => item[key]}
+      renderItem={(item) => <ItemCard item={item} />}
+      empty={
+        <EmptyState
+          icon={icon}
+          title={t('community.admin.nothingHere')}
+          message={t(`community.admin.sections.${section}.empty`)}
+        />
+      }
+    />
+  );
+}

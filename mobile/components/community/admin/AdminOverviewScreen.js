@@ -1,0 +1,46 @@
+import { isAdmin } from '@naboplass/domain/membership';
+import { useTranslation } from 'react-i18next';
+import { useMarketplacesInfiniteQuery } from '../../../store/marketplacesApi';
+import Button from '../../ui/Button';
+import EmptyState from '../../ui/EmptyState';
+import ListScreen from '../../ui/ListScreen';
+import MarketplaceCard from '../marketplaces/MarketplaceCard';
+import AdminCard from './AdminCard';
+
+/** All of the user's marketplaces, since Explore's button brings plain members here too. */
+export default function AdminOverviewScreen({ navigation }) {
+  const { t } = useTranslation();
+  const query = useMarketplacesInfiniteQuery({ scope: 'mine' });
+  return (
+    <ListScreen
+      title={t('community.admin.title')}
+      action={{
+        icon: 'plus',
+        label: t('community.form.start'),
+        onPress: () => navigation.navigate('MarketplaceForm'),
+      }}
+      query={query}
+      renderItem={(marketplace) =>
+        isAdmin(marketplace.membership) ? (
+          <AdminCard marketplace={marketplace} />
+        ) : (
+          <MarketplaceCard marketplace={marketplace} />
+        )
+      }
+      empty={
+        <EmptyState
+          icon="home-group"
+          title={t('community.admin.emptyTitle')}
+          message={t('community.admin.emptyMessage')}
+        />
+      }
+      footer={
+        <Button
+          title={t('community.admin.find')}
+          icon="magnify"
+          onPress={() => navigation.navigate('Marketplaces')}
+        />
+      }
+    />
+  );
+}

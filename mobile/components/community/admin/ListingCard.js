@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import Card from '../../ui/Card';
+import Stack from '../../ui/Stack';
+import StatusPill from '../../ui/StatusPill';
+import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
+import ListingLine from '../ListingLine';
+import RemoveListingButton from './RemoveListingButton';
+
+export default function ListingCard({ item: space }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card>
+      <Touchable onPress={() => navigation.navigate('SpaceDetail', { spaceId: space.id })}>
+        <ListingLine space={space} />
+      </Touchable>
+      {!space.isListed && (
+        <StatusPill icon="eye-off-outline" text={t('community.listings.hidden')} />
+      )}
+      <Stack row>
+        <Stack grow>
+          <Text color="secondary">{space.owner.displayName}</Text>
+        </Stack>
+        <RemoveListingButton marketplaceId={space.marketplaceId} space={space} />
+      </Stack>
+    </Card>
+  );
+}
