@@ -1,10 +1,10 @@
-import { Refusal, found } from '../../domain/refusal.js';
+import { found } from '../../domain/refusal.js';
 import { checkoutSchema, offerCheckoutSchema, quoteSchema } from '../../domain/schemas/booking.js';
 import { parse } from '../../domain/schemas/fields.js';
 import { requireProfile } from '../accounts/index.js';
 import { listPage } from '../http/paging.js';
 import { createRouter } from '../http/router.js';
-import { isStripeError } from '../payments/calls.js';
+import { ifStripeFails, tryAgain } from '../payouts/routes.js';
 import { endHolds, isRunning } from './holds.js';
 import { presentCheckout } from './present.js';
 import { assessOrder } from './quotes.js';
@@ -19,10 +19,7 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
   const ownCheckout = async (driverId, id) =>
     found(await db.one(`${OWN_CHECKOUTS} and c.id = $2`, [driverId, id]));
 
-  function carryOnWithoutStripe(error) {
-    if (!isStripeError(error)) throw error;
-    log.warn({ err: error }, 'a checkout got no answer from Stripe');
-  }
+  const carryOnWithoutStripe = ifStripeFails(log, () => undefined);
 
   /** Catches an unpaid checkout up with Stripe. Gives its intent, if Stripe answers. */
   async function askStripe(driverId, id, { mayCreate = false } = {}) {
@@ -66,9 +63,7 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
         replacedId && askStripe(user.id, replacedId),
       ]);
       const checkout = await present(user.id, id, intent);
-      if (checkout.status === 'held' && !checkout.clientSecret) {
-        throw new Refusal('try_again', 'Stripe did not answer');
-      }
+      if (checkout.status === 'held' && !checkout.clientSecret) tryAgain();
       res.status(201).json(checkout);
     })
     .get('/checkouts', async ({ user, query }, res) => {

@@ -35,7 +35,7 @@ test('a server with no Stripe books free spaces only', async (t) => {
   assert.equal((await world.book(client, free, MORNING)).status, 'confirmed');
 });
 
-test('when Stripe never answers, requests are answered in half the app’s patience', async (t) => {
+test('when Stripe never answers, a request waits for one timeout and no more', async (t) => {
   const driver = await world.driver();
   const booking = await world.book(driver, await world.space(owner), MORNING);
   const checkout = await world.checkout(driver, await world.space(owner), MORNING);
@@ -53,6 +53,5 @@ test('when Stripe never answers, requests are answered in half the app’s patie
     client.get(`/api/checkouts/${checkout.id}`),
     assertRefused(client.send('POST', '/api/checkouts', order), 503, 'try_again'),
   ]);
-  // Each waited for one call's timeout, and for no second call.
   assert.deepEqual([cancelled.status, held.status, calls], ['cancelled', 'held', 3]);
 });
