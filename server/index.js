@@ -6,15 +6,9 @@ import { createMailer } from './mailer.js';
 import { createStripeClient } from './payments/stripeClient.js';
 import { UsageError } from './usageError.js';
 
-// The socket adapter drops its listening connection when that dies, without handing it back. Each
-// restart of the database would cost the pool a place, and the pool could never end.
-const reclaimWhenDead = (client) =>
-  client.on('end', () => client.listenerCount('notification') > 0 && client.release(true));
-
 /** A pool that is known to connect, or a message that names the variable to check. */
 export async function connectPostgres(variable, url, options) {
   const db = openPostgres(url, options);
-  db.pool.on('connect', reclaimWhenDead);
   await db.query('select 1').catch((error) => {
     throw new UsageError(`Cannot use the database of ${variable}: ${error.message || error.code}`);
   });

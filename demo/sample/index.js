@@ -1,15 +1,19 @@
-/** Offered in one tap on the demo's sign-in page. */
-export const SAMPLE_ACCOUNTS = [
-  { role: 'driver', name: 'Dina Eksempel', email: 'dina@example.no' },
-  { role: 'owner', name: 'Ola Eksempel', email: 'ola@example.no' },
-  { role: 'admin', name: 'Astrid Eksempel', email: 'astrid@example.no' },
-].map((account) => ({ ...account, password: 'eksempelpassord' }));
+import { WEEK } from '../../domain/time.js';
+import { createActivity } from './activity.js';
+import { createNeighbourhood } from './neighbourhood.js';
+import { createPeople } from './people.js';
+import { SAMPLE_ADDRESSES } from './streets.js';
 
-/** Fills a new demo database, through a server of its own that nobody else can reach yet. */
-export async function seedSample({ product, standIn }) {
-  for (const [i, { role, name, email, password }] of SAMPLE_ACCOUNTS.entries()) {
-    const profile = { displayName: name, phone: `+474000000${i + 1}` };
-    const { id } = await product.features.accounts.createUser({ ...profile, email, password });
-    if (role === 'owner') await standIn.enablePayouts(id);
-  }
+export { SAMPLE_ACCOUNTS } from './people.js';
+
+/** Fills a new demo database through the product's own API, as if it had been in use for weeks. */
+export async function seedSample(demo) {
+  const { clock, features } = demo.product;
+  const now = +clock.now();
+  await features.gazetteer.addAddresses(SAMPLE_ADDRESSES);
+  clock.stopAt(now - 10 * WEEK);
+  const people = await createPeople(demo);
+  const spaces = await createNeighbourhood(people);
+  await createActivity(demo, { people, spaces, now });
+  clock.resume();
 }

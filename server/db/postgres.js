@@ -11,6 +11,11 @@ const connectionOver = (client) => ({
   script: async (sql) => [await client.query(sql)].flat().at(-1),
 });
 
+// The socket adapter drops its listening connection when that dies, without handing it back. Each
+// restart of the database would cost the pool a place, and the pool could never end.
+const reclaimWhenDead = (client) =>
+  client.on('end', () => client.listenerCount('notification') > 0 && client.release(true));
+
 export function openPostgres(connectionString, { log, poolSize = 10 }) {
   const pool = new pg.Pool({
     connectionString,
@@ -22,6 +27,7 @@ export function openPostgres(connectionString, { log, poolSize = 10 }) {
   // A dropped connection fails its own query. Without these handlers it also ends the process.
   pool.on('error', (error) => log.warn({ err: error }, 'lost an idle database connection'));
   pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', reclaimWhenDead);
 
   return createAdapter({
     ...connectionOver(pool),
