@@ -23,8 +23,8 @@ export function createStreets(world) {
       marketplace,
       search,
       find: async (by, query) => titles((await search(by, query)).items),
-      space: (metresNorth, fields) =>
-        world.space(owner, {
+      space: (metresNorth, fields, by = owner) =>
+        world.space(by, {
           marketplaceId: marketplace.id,
           location: north(centre, metresNorth),
           ...fields,

@@ -4,7 +4,6 @@ import { overlaps, subtract } from '../../domain/intervals.js';
 import { MAX_TOTAL_ORE, billedHours, priceHours } from '../../domain/price.js';
 import { leavesTimeToApprove } from '../../domain/stay.js';
 import { MINUTE, WEEK } from '../../domain/time.js';
-import { vehicleMisfit } from '../../domain/vehicle.js';
 
 /** The minutes of Oslo's week that an interval passes through. */
 function weekMinutesOf(interval) {
@@ -26,6 +25,7 @@ const liesIn = (joined, { start, end }) =>
 function isOpen({ week, periods }, { stay, stayMinutes }) {
   if (stayMinutes.every((range) => liesIn(week, range))) return true;
   if (!periods.some((period) => overlaps(period, stay))) return false;
+  if (liesIn(periods, stay)) return true;
   const rest = subtract([stay], periods).flatMap(weekMinutesOf);
   return rest.every((range) => liesIn(week, range));
 }
@@ -33,13 +33,8 @@ function isOpen({ week, periods }, { stay, stayMinutes }) {
 export const standsAgainst = (hold, { viewer, now }) =>
   hold.heldUntil > now && hold.driverId !== viewer.id;
 
-function isTaken({ closed, holds }, criteria) {
-  const { stay } = criteria;
-  for (let i = 0; i < closed.length && closed[i] < stay.end; i += 2) {
-    if (closed[i + 1] > stay.start) return true;
-  }
-  return holds.some((hold) => overlaps(hold, stay) && standsAgainst(hold, criteria));
-}
+const isHeld = ({ holds }, criteria) =>
+  holds.some((hold) => overlaps(hold, criteria.stay) && standsAgainst(hold, criteria));
 
 /** The filters that a search sets, as `{name, passes}`. */
 export function filtersOf({ freeOfCharge, hasCharger, instantBook, maxPriceOrePerHour }) {
@@ -61,7 +56,8 @@ export function criteriaOf(search) {
   return {
     viewer,
     now,
-    vehicle,
+    lengthCm: vehicle?.lengthCm ?? 0,
+    heightCm: vehicle?.heightCm ?? 0,
     stay,
     stayMinutes: weekMinutesOf(stay),
     hours: billedHours(stay),
@@ -71,20 +67,27 @@ export function criteriaOf(search) {
   };
 }
 
-export const amountsOf = ({ terms }, { hours }) => priceHours(terms, hours);
+export const amountsOf = (offer, { hours }) => priceHours(offer, hours);
 
 /** Whether a listing, or the best of a group, passes the filters and takes the vehicle. */
-export const suits = (offer, { filters, vehicle }) =>
-  filters.every(({ passes }) => passes(offer)) && !(vehicle && vehicleMisfit(vehicle, offer));
+export const suits = (offer, { filters, lengthCm, heightCm }) =>
+  offer.maxLengthCm >= lengthCm &&
+  offer.maxHeightCm >= heightCm &&
+  filters.every(({ passes }) => passes(offer));
 
-/** All the checks that can be put to the best of a group as well as to one listing. */
-export const mayAccept = (offer, criteria) =>
-  suits(offer, criteria) &&
+const allowsStay = (offer, criteria) =>
   (offer.instantBook || !criteria.needsInstantBook) &&
   isOpen(offer, criteria) &&
   amountsOf(offer, criteria).totalOre <= MAX_TOTAL_ORE;
 
-export const isBlocked = (listing, { blockedIds }) => blockedIds?.has(listing.ownerId);
+/** Whether a group with this `best` may hold a row that `accepts` passes. */
+export const mayAccept = (best, criteria) => suits(best, criteria) && allowsStay(best, criteria);
 
-export const accepts = (listing, criteria) =>
-  !isTaken(listing, criteria) && mayAccept(listing, criteria) && !isBlocked(listing, criteria);
+export const isBlocked = (row, { blockedIds }) => blockedIds?.has(row.listing.ownerId);
+
+export const accepts = (row, criteria) =>
+  suits(row, criteria) &&
+  !row.isClosedDuring(criteria.stay) &&
+  allowsStay(row, criteria) &&
+  !isHeld(row, criteria) &&
+  !isBlocked(row, criteria);

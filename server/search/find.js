@@ -25,14 +25,14 @@ export function findSpaces(catalogue, search) {
     after: cursor ? readKey(cursor) : null,
     costOf: order === 'total' ? (offer) => amountsOf(offer, criteria).totalOre : null,
     mayTake: (best) => mayAccept(best, criteria),
-    takes: (listing) => accepts(listing, criteria),
+    takes: (row) => accepts(row, criteria),
   });
   const last = hits.length > limit ? hits[limit - 1] : null;
   return {
-    items: hits.slice(0, limit).map(({ listing, gap }) => ({
-      listing,
+    items: hits.slice(0, limit).map(({ row, gap }) => ({
+      row,
       gap,
-      amounts: amountsOf(listing, criteria),
+      amounts: amountsOf(row, criteria),
     })),
     nextCursor: last && writeCursor([last.cost, last.gap, last.seq]),
   };

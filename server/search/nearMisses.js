@@ -29,10 +29,10 @@ function foundByLooser(catalogue, looser, misses, after = null) {
     limit: PER_KIND,
     after,
     mayTake: (best) => mayAccept(best, criteria),
-    takes: (listing) =>
-      misses(listing) && accepts(listing, criteria) && listing.ownerId !== looser.viewer.id,
+    takes: (row) =>
+      misses(row) && accepts(row, criteria) && row.listing.ownerId !== looser.viewer.id,
   });
-  return hits.map((hit) => ({ ...hit, amounts: amountsOf(hit.listing, criteria) }));
+  return hits.map((hit) => ({ ...hit, amounts: amountsOf(hit.row, criteria) }));
 }
 
 function furtherAway(catalogue, search) {
@@ -48,9 +48,9 @@ function furtherAway(catalogue, search) {
 
 function tooSmall(catalogue, search) {
   if (!search.vehicle) return [];
-  const misfitOf = (listing) => vehicleMisfit(search.vehicle, listing);
+  const misfitOf = (row) => vehicleMisfit(search.vehicle, row);
   return foundByLooser(catalogue, { ...search, vehicle: null }, misfitOf).map((item) => {
-    const { code, sizeCm, limitCm } = misfitOf(item.listing);
+    const { code, sizeCm, limitCm } = misfitOf(item.row);
     const miss = { reason: code, shortCm: sizeCm - limitCm, sizeCm, limitCm, change: null };
     return { ...item, miss };
   });
@@ -62,14 +62,14 @@ function filteredOut(catalogue, search) {
   const { marketplaceId } = search;
   const filters = filtersOf(search);
   if (marketplaceId) {
-    const passes = (listing) => listing.marketplaceId === marketplaceId;
+    const passes = (row) => row.listing.marketplaceId === marketplaceId;
     filters.push({ name: 'marketplaceId', passes });
   }
   if (filters.length === 0) return [];
   const looser = { ...search, ...without(filters) };
-  const isExcluded = (listing) => filters.some(({ passes }) => !passes(listing));
+  const isExcluded = (row) => filters.some(({ passes }) => !passes(row));
   return foundByLooser(catalogue, looser, isExcluded).map((item) => {
-    const failed = filters.filter(({ passes }) => !passes(item.listing));
+    const failed = filters.filter(({ passes }) => !passes(item.row));
     const change = without(failed);
     return { ...item, miss: { reason: 'filter', filters: Object.keys(change), change } };
   });
@@ -107,15 +107,15 @@ function staysWithin(free, stay) {
 }
 
 function otherTimeFor(hit, search, criteria) {
-  const options = freeAround(hit.listing, criteria)
+  const options = freeAround(hit.row.listing, criteria)
     .flatMap((free) => staysWithin(free, criteria.stay))
     .sort((a, b) => a.shift - b.shift);
   for (const { reason, at, shift, times } of options) {
     if (shift === 0 || stayFaults(times, search.now)) continue;
     const changed = criteriaOf({ ...search, ...times });
-    if (!accepts(hit.listing, changed)) continue;
+    if (!accepts(hit.row, changed)) continue;
     const miss = { reason, at: toIso(at), change: toIsoInterval(times) };
-    return { ...hit, amounts: amountsOf(hit.listing, changed), miss };
+    return { ...hit, amounts: amountsOf(hit.row, changed), miss };
   }
   return null;
 }
@@ -125,11 +125,11 @@ function atOtherTimes(catalogue, search) {
   const hits = walkArea(catalogue, search, {
     limit: CALENDARS_READ,
     mayTake: (best) => suits(best, criteria),
-    takes: (listing) =>
-      suits(listing, criteria) &&
-      !accepts(listing, criteria) &&
-      !isBlocked(listing, criteria) &&
-      listing.ownerId !== search.viewer.id,
+    takes: (row) =>
+      suits(row, criteria) &&
+      !accepts(row, criteria) &&
+      !isBlocked(row, criteria) &&
+      row.listing.ownerId !== search.viewer.id,
   });
   const items = [];
   for (const hit of hits) {

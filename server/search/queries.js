@@ -24,6 +24,12 @@ const LISTINGS = `
   join listed_spaces listed on listed.space_id = s.id
   join marketplaces m on m.id = s.marketplace_id`;
 
+// The subquery hides the number of ids from the planner, which then keeps one plan for all.
+const LISTINGS_BY_ID = {
+  name: 'listings by id',
+  text: `${LISTINGS} where s.id = any((select $1::uuid[])::uuid[])`,
+};
+
 /** Runs `read(from, to)` over 0 to `count` in pieces, so the database works while we parse. */
 async function readInPieces(count, read) {
   const inTurn = pLimit(READS_AT_ONCE);
@@ -36,9 +42,7 @@ async function readInPieces(count, read) {
 
 /** Those of these spaces that are listed. */
 export const loadListings = (db, ids) =>
-  readInPieces(ids.length, (from, to) =>
-    db.query(`${LISTINGS} where s.id = any($1)`, [ids.slice(from, to)]),
-  );
+  readInPieces(ids.length, (from, to) => db.query(LISTINGS_BY_ID, [ids.slice(from, to)]));
 
 export async function loadAllListings(db) {
   const { last } = await db.one('select coalesce(max(seq), 0) as last from spaces');

@@ -1,13 +1,14 @@
 import { OSLO_CENTRE } from '../../domain/geo.js';
 import { Refusal, found, invalid } from '../../domain/refusal.js';
-import { isId, parse } from '../../domain/schemas/fields.js';
+import { isId } from '../../domain/schemas/fields.js';
 import { searchSchema } from '../../domain/schemas/search.js';
 import { bearerToken, hashToken } from '../accounts/sessions.js';
 import { pageFields } from '../http/paging.js';
 import { requireValidStay } from '../spaces/stays.js';
+import { createQueryParser } from './parseQuery.js';
 import { homeMarketplace } from './queries.js';
 
-const schema = searchSchema.shape(pageFields);
+const parseSearch = createQueryParser(searchSchema.shape(pageFields));
 
 function vehicleOf({ vehicleId, lengthCm, heightCm }, viewer) {
   if (vehicleId) return found(viewer.lengthCm && viewer);
@@ -35,7 +36,7 @@ export async function openSearch({ db, clock, userLimits, mirror }, req) {
   req.user = viewer;
   await userLimits.reads.consume(viewer.id);
 
-  const search = parse(schema, query);
+  const search = parseSearch(query);
   search.viewer = viewer;
   search.now = +clock.now();
   requireValidStay(search, search.now);

@@ -16,31 +16,30 @@ export const gapBetween = (a, b) => squared(a.x - b.x, a.y - b.y, a.z - b.z);
 export const gapOfKm = (km) => (2 * Math.sin((km * 500) / EARTH_RADIUS_M)) ** 2;
 export const metresOfGap = (gap) => 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(gap) / 2);
 
-/** The box around points, as `{low, high}`. */
+// A box is its lowest x, y and z, then its highest.
 export function boxAround(points) {
-  const low = { x: Infinity, y: Infinity, z: Infinity };
-  const high = { x: -Infinity, y: -Infinity, z: -Infinity };
+  const box = [Infinity, Infinity, Infinity, -Infinity, -Infinity, -Infinity];
   for (const { x, y, z } of points) {
-    low.x = Math.min(low.x, x);
-    low.y = Math.min(low.y, y);
-    low.z = Math.min(low.z, z);
-    high.x = Math.max(high.x, x);
-    high.y = Math.max(high.y, y);
-    high.z = Math.max(high.z, z);
+    box[0] = Math.min(box[0], x);
+    box[1] = Math.min(box[1], y);
+    box[2] = Math.min(box[2], z);
+    box[3] = Math.max(box[3], x);
+    box[4] = Math.max(box[4], y);
+    box[5] = Math.max(box[5], z);
   }
-  return { low, high };
+  return box;
 }
 
-export const leastGap = ({ x, y, z }, { low, high }) =>
-  squared(
-    Math.max(low.x - x, 0, x - high.x),
-    Math.max(low.y - y, 0, y - high.y),
-    Math.max(low.z - z, 0, z - high.z),
-  );
+export const cornersOf = (box) => [
+  { x: box[0], y: box[1], z: box[2] },
+  { x: box[3], y: box[4], z: box[5] },
+];
 
-export const greatestGap = ({ x, y, z }, { low, high }) =>
-  squared(
-    Math.max(x - low.x, high.x - x),
-    Math.max(y - low.y, high.y - y),
-    Math.max(z - low.z, high.z - z),
-  );
+const outside = (value, low, high) => Math.max(low - value, 0, value - high);
+const toFarEnd = (value, low, high) => Math.max(value - low, high - value);
+
+export const leastGap = ({ x, y, z }, box) =>
+  squared(outside(x, box[0], box[3]), outside(y, box[1], box[4]), outside(z, box[2], box[5]));
+
+export const greatestGap = ({ x, y, z }, box) =>
+  squared(toFarEnd(x, box[0], box[3]), toFarEnd(y, box[1], box[4]), toFarEnd(z, box[2], box[5]));

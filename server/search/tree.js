@@ -1,9 +1,10 @@
 // A k-d tree of listings. Every node has the `box` around its listings and the `best` that they
-// offer. A leaf has `listings`; a branch has two `children`, either side of its `cut`.
+// offer. A leaf has a `table` of them; a branch has two `children`, either side of its `cut`.
 import { bestOf } from './listing.js';
-import { boxAround } from './sphere.js';
+import { boxAround, cornersOf } from './sphere.js';
+import { tableOf } from './table.js';
 
-const LEAF_SIZE = 24;
+const LEAF_SIZE = 48;
 
 function divide(listings, { axis, at }) {
   const sides = [[], []];
@@ -11,7 +12,8 @@ function divide(listings, { axis, at }) {
   return sides;
 }
 
-function middleCut({ low, high }) {
+function middleCut(box) {
+  const [low, high] = cornersOf(box);
   const width = (axis) => high[axis] - low[axis];
   const axis = ['x', 'y', 'z'].reduce((a, b) => (width(b) > width(a) ? b : a));
   return { axis, at: low[axis] + width(axis) / 2 };
@@ -21,11 +23,11 @@ function branch(children, cut, builtSize) {
   const [first, second] = children;
   if (!first || !second) return first ?? second;
   return {
-    box: boxAround([first.box.low, first.box.high, second.box.low, second.box.high]),
+    box: boxAround([...cornersOf(first.box), ...cornersOf(second.box)]),
     best: bestOf([first.best, second.best]),
     size: first.size + second.size,
     builtSize,
-    listings: null,
+    table: null,
     children,
     cut,
   };
@@ -46,13 +48,13 @@ function build(listings) {
     best: bestOf(listings),
     size,
     builtSize: size,
-    listings,
+    table: tableOf(listings),
     children: null,
     cut: null,
   };
 }
 
-const listingsIn = (node) => node.listings ?? node.children.flatMap(listingsIn);
+const listingsIn = (node) => node.table?.listings ?? node.children.flatMap(listingsIn);
 
 /**
  * The tree with some listings taken out and others put in; null when it is empty. A node that
@@ -61,7 +63,7 @@ const listingsIn = (node) => node.listings ?? node.children.flatMap(listingsIn);
 export function changeTree(node, removed, added) {
   if (!node) return build(added);
   if (removed.length + added.length === 0) return node;
-  if (node.listings || node.size + added.length - removed.length > 2 * node.builtSize) {
+  if (node.table || node.size + added.length - removed.length > 2 * node.builtSize) {
     const gone = new Set(removed);
     return build([...listingsIn(node).filter((listing) => !gone.has(listing)), ...added]);
   }

@@ -1,4 +1,5 @@
 import { gapBetween, greatestGap, leastGap } from './sphere.js';
+import { Row } from './table.js';
 
 const precedes = (cost, gap, seq, other) =>
   cost !== other.cost ? cost < other.cost : gap !== other.gap ? gap < other.gap : seq < other.seq;
@@ -22,17 +23,21 @@ export function walk(trees, { origin, reach, limit, after, costOf, mayTake, take
   const cost = costOf ?? (() => 0);
   let bar = { cost: Infinity, gap: Infinity, seq: Infinity };
 
-  function consider(listing) {
-    const gap = gapBetween(origin, listing);
-    if (gap > reach) return;
-    const price = cost(listing);
-    const { seq } = listing;
-    if (!precedes(price, gap, seq, bar)) return;
-    if (after && precedes(price, gap, seq - 1, after)) return;
-    if (!takes(listing)) return;
-    if (hits.length === limit) hits.pop();
-    insertInOrder(hits, { cost: price, gap, seq, listing });
-    if (hits.length === limit) bar = hits[limit - 1];
+  function scan(table) {
+    const row = new Row(table, 0);
+    for (let index = 0; index < table.listings.length; index += 1) {
+      row.moveTo(index);
+      const gap = gapBetween(origin, row);
+      if (gap > reach) continue;
+      const price = cost(row);
+      const { seq } = row;
+      if (!precedes(price, gap, seq, bar)) continue;
+      if (after && precedes(price, gap, seq - 1, after)) continue;
+      if (!takes(row)) continue;
+      if (hits.length === limit) hits.pop();
+      insertInOrder(hits, { cost: price, gap, seq, row: new Row(table, index) });
+      if (hits.length === limit) bar = hits[limit - 1];
+    }
   }
 
   const prospectOf = (node) => ({
@@ -47,7 +52,7 @@ export function walk(trees, { origin, reach, limit, after, costOf, mayTake, take
   function visit({ cost: price, gap, node }) {
     if (gap > reach || !precedes(price, gap, 0, bar)) return;
     if (wasPassed(node) || !mayTake(node.best)) return;
-    if (node.listings) return node.listings.forEach(consider);
+    if (node.table) return scan(node.table);
     const first = prospectOf(node.children[0]);
     const second = prospectOf(node.children[1]);
     const inOrder = precedes(first.cost, first.gap, 0, second);
