@@ -10,17 +10,17 @@ async function scene(world, spaceFields) {
   return { owner, driver, space: await world.space(owner, spaceFields) };
 }
 
-const expectRow = (page, label, value) =>
-  expect(
-    page.getByText(label, { exact: true }).filter({ visible: true }).locator('../..'),
-  ).toContainText(value);
+function expectRow(page, label, value) {
+  const row = page.getByText(label, { exact: true }).filter({ visible: true }).locator('../..');
+  return expect(row).toContainText(value, { useInnerText: true });
+}
 
 testInBothLanguages(
   'acceptance check 4: the summary shows rent, fee and total',
   async ({ world, open, t }) => {
     const { driver, space } = await scene(world);
     const page = await open(driver, summaryPath(space, THREE_HOURS));
-    await expectRow(page, t('common.rent'), /60\skr$/);
+    await expectRow(page, t('common.rent'), kroner(60));
     await expectRow(page, t('common.fee'), kroner(6));
     await expectRow(page, t('common.total'), kroner(66));
     await expect(page.getByRole('button', { name: t('bookings.confirm') })).toBeDisabled();
@@ -209,7 +209,7 @@ test('a device in New York shows and picks Norwegian time', async ({ world, open
   await page.getByLabel('From, time').selectOption('10:00');
   await press(page, t('common.useTimes'));
   await confirmAndPay(page, t);
-  await expectRow(page, 'From', /Norwegian time.*15 Jun, 10:00/);
+  await expectRow(page, 'From', /Norwegian time.*15 Jun, 10:00/s);
   await expectRow(page, 'Until', /15 Jun, 13:00/);
   const [booking] = (await driver.get('/api/bookings')).items;
   expect([booking.start, booking.end]).toEqual([

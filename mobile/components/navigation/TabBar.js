@@ -37,11 +37,11 @@ export default function TabBar({ state, navigation, insets }) {
             >
               <View style={[styles.icon, isActive && styles.activeIcon]}>
                 <Icon name={icon} size={22} color={color} />
-                <Badge count={count} style={styles.badge} />
               </View>
               <Text variant="tab" color={color} numberOfLines={1} allowFontScaling={false}>
                 {title}
               </Text>
+              <Badge count={count} style={styles.badge} />
             </Touchable>
           );
         })}
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
   },
   activeIcon: { backgroundColor: colors.page },
-  badge: { position: 'absolute', top: -4, right: 0 },
+  badge: { position: 'absolute', top: 3, left: '56%' },
 });

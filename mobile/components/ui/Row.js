@@ -54,5 +54,5 @@ const styles = StyleSheet.create({
   hairline: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
   label: { flexGrow: 1, maxWidth: '64%' },
   alone: { flex: 1, maxWidth: '100%' },
-  value: { flexShrink: 1, textAlign: 'right' },
+  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

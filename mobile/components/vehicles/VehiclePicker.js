@@ -16,7 +16,7 @@ export default function VehiclePicker() {
   const [isAdding, setIsAdding] = useState(false);
   const options = vehicles.map((each) => ({
     value: each.id,
-    label: `${formatPlate(each.plate)} · ${t('vehicles.sizeShort', each)}`,
+    label: formatPlate(each.plate),
   }));
 
   return (

@@ -24,7 +24,9 @@ export default function BookingActions({ booking }) {
   const book = (params) => navigation.navigate('BookingSummary', { spaceId, ...params });
   const handleClose = () => setModal(null);
 
-  const allowed = [...actions, 'report', ...(role === 'driver' ? ['again'] : [])];
+  // An owner who has yet to answer has Reject for that.
+  const own = actions.filter((action) => action !== 'cancel' || !actions.includes('reject'));
+  const allowed = [...own, 'report', ...(role === 'driver' ? ['again'] : [])];
   const rows = [
     {
       action: 'extend',
