@@ -6,30 +6,34 @@ import { rankPlaces } from './rank.js';
 // More streets are looked at than shown, since some of them lack the house number.
 const SPARE_CANDIDATES = 8;
 
+const REVISION = { name: 'gazetteer revision', text: 'select revision from gazetteer_state' };
 const HOUSES = {
   name: 'gazetteer houses',
-  text: `select wanted.position, a.town, a.street, a.number, a.letter, a.postcode, a.lat, a.lon
-    from unnest($1::text[], $2::text[], $3::int[]) with ordinality wanted (town, street, number, position)
-    cross join lateral (
-      select * from addresses
-      where town = wanted.town and street = wanted.street and number = wanted.number order by letter
-    ) a`,
+  text: `select revision, (
+      select json_agg(array(
+        select to_json(house) from (
+          select town, street, number, letter, postcode, lat, lon from addresses
+          where town = wanted.town and street = wanted.street and number = wanted.number
+          order by letter
+        ) house
+      ) order by position)
+      from unnest($1::text[], $2::text[], $3::int[])
+        with ordinality wanted (town, street, number, position)
+    ) as houses
+    from gazetteer_state`,
 };
 
-/** For each candidate, the addresses with its house number. */
-async function housesOf(db, candidates) {
-  const houses = candidates.map(() => []);
-  if (!candidates.some(({ number }) => number)) return houses;
-  const rows = await db.query(HOUSES, [
+/** In one round trip: the gazetteer's revision, and each candidate's addresses with its number. */
+function lookUp(db, candidates) {
+  if (!candidates.some(({ number }) => number)) return db.one(REVISION);
+  return db.one(HOUSES, [
     candidates.map(({ place }) => place.town),
     candidates.map(({ place }) => place.name),
     candidates.map(({ number }) => number ?? null),
   ]);
-  for (const row of rows) houses[row.position - 1].push(row);
-  return houses;
 }
 
-function suggestionsFor({ place, number, letter, cost }, houses) {
+function suggestionsFor({ place, number, letter, cost }, houses = []) {
   if (houses.length === 0) {
     return [{ item: presentPlace(place), cost: cost + (number ? COST.missingNumber : 0) }];
   }
@@ -52,12 +56,18 @@ function bestOf(suggestions, limit) {
 
 /** Gives `suggest(query, centre, limit)`: what the user may be typing, best first. */
 export function createSuggester(db) {
-  const currentNames = createNameCache(db);
+  const namesAsOf = createNameCache(db);
+  let names = null;
   return async function suggest(query, centre, limit) {
-    const candidates = rankPlaces(await currentNames(), query, centre, limit + SPARE_CANDIDATES);
-    const houses = await housesOf(db, candidates);
+    const used = names;
+    const candidates = used ? rankPlaces(used, query, centre, limit + SPARE_CANDIDATES) : [];
+    const { revision, houses } = await lookUp(db, candidates);
+    if (!(used?.revision >= revision)) {
+      names = await namesAsOf(revision);
+      return suggest(query, centre, limit);
+    }
     return bestOf(
-      candidates.flatMap((candidate, i) => suggestionsFor(candidate, houses[i])),
+      candidates.flatMap((candidate, i) => suggestionsFor(candidate, houses?.[i])),
       limit,
     );
   };

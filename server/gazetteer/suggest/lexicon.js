@@ -1,89 +1,63 @@
 import { COST } from './costs.js';
-import { respellingsFrom } from './spelling.js';
+import { respellingsIn } from './spelling.js';
+import { Trie } from './trie.js';
 
 const SHORTEST_WITH_TYPO = 3;
 const SHORTEST_UNFINISHED_WITH_TYPO = 5;
 
-/**
- * Finds keys by how they might be typed. The sorted keys are walked as a trie, whose node is the
- * range `[from, to)` of the keys that share their first `depth` letters.
- */
+/** The cheapest `{cost, hasTypo}` for each node of a trie that `text` may be meant to spell. */
+function nodesSpelled(trie, text, mayHaveTypo) {
+  const respellings = respellingsIn(text);
+  const reached = new Map();
+
+  function walk(node, at, cost, hasTypo) {
+    if (node < 0) return;
+    if (at === text.length) {
+      if (!(reached.get(node)?.cost <= cost)) reached.set(node, { cost, hasTypo });
+      return;
+    }
+    walk(trie.child(node, text.charCodeAt(at)), at + 1, cost, hasTypo);
+    for (const { typed, stored } of respellings[at]) {
+      walk(trie.follow(node, stored), at + typed.length, cost + COST.respelling, hasTypo);
+    }
+    if (mayHaveTypo && !hasTypo && !/\d/.test(text[at])) walkTypos(node, at, cost + COST.typo);
+  }
+
+  /** Goes on as if the letter at `at` were extra, swapped, changed, or came after a gap. */
+  function walkTypos(node, at, cost) {
+    walk(node, at + 1, cost, true);
+    if (at + 1 < text.length) walk(trie.follow(node, text[at + 1] + text[at]), at + 2, cost, true);
+    for (let child = trie.firstChild[node]; child < trie.firstChild[node + 1]; child++) {
+      walk(child, at + 1, cost, true);
+      walk(child, at, cost, true);
+    }
+  }
+
+  walk(0, 0, 0, false);
+  return reached;
+}
+
+/** Finds entries by how their keys might be typed. */
 export class Lexicon {
-  /** @param {Map<string, object[]>} valuesByKey */
-  constructor(valuesByKey) {
-    this.keys = [...valuesByKey.keys()].sort();
-    this.values = this.keys.map((key) => valuesByKey.get(key));
+  /** @param {{key: string}[]} entries */
+  constructor(entries) {
+    this.entries = entries.sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
+    const keys = entries.map(({ key }) => key);
+    this.trie = new Trie(keys);
+    this.lengths = Uint16Array.from(keys, (key) => key.length);
   }
 
-  /** Calls `visit(value, cost, lettersLeft)` for each key that `text` spells or starts to spell. */
+  /** Calls `visit(index, cost, lettersLeft)` for each entry that `text` spells or starts to. */
   search(text, { withTypo }, visit) {
+    const { trie, lengths } = this;
     const mayHaveTypo = withTypo && text.length >= SHORTEST_WITH_TYPO;
-    for (const { from, to, depth, cost, hasTypo } of this.#nodesReached(text, mayHaveTypo)) {
+    for (const [node, { cost, hasTypo }] of nodesSpelled(trie, text, mayHaveTypo)) {
       const mayContinue = !hasTypo || text.length >= SHORTEST_UNFINISHED_WITH_TYPO;
-      for (let i = from; i < to; i++) {
-        const lettersLeft = this.keys[i].length - depth;
+      for (let i = trie.firstKey[node]; i < trie.endKey[node]; i++) {
+        const lettersLeft = lengths[i] - trie.depth[node];
         if (lettersLeft > 0 && !mayContinue) break;
-        for (const value of this.values[i]) visit(value, cost, lettersLeft);
+        visit(i, cost, lettersLeft);
       }
     }
-  }
-
-  #nodesReached(text, mayHaveTypo) {
-    const reached = new Map();
-    const walk = (node, at, cost, hasTypo) => {
-      if (!node) return;
-      if (at === text.length) {
-        const id = `${node.from}:${node.depth}`;
-        if (!(reached.get(id)?.cost <= cost)) reached.set(id, { ...node, cost, hasTypo });
-        return;
-      }
-      walk(this.#follow(node, text[at]), at + 1, cost, hasTypo);
-      for (const [typed, stored] of respellingsFrom(text[at])) {
-        if (!text.startsWith(typed, at)) continue;
-        walk(this.#follow(node, stored), at + typed.length, cost + COST.respelling, hasTypo);
-      }
-      if (hasTypo || !mayHaveTypo || /\d/.test(text[at])) return;
-      for (const [next, nextAt] of this.#typos(node, text, at)) {
-        walk(next, nextAt, cost + COST.typo, true);
-      }
-    };
-    walk({ from: 0, to: this.keys.length, depth: 0 }, 0, 0, false);
-    return reached.values();
-  }
-
-  /** Where the walk goes on if the letter at `at` is extra, swapped, changed, or follows a gap. */
-  #typos(node, text, at) {
-    const steps = [[node, at + 1]];
-    if (at + 1 < text.length) steps.push([this.#follow(node, text[at + 1] + text[at]), at + 2]);
-    let from = this.#firstFrom(node, 0);
-    while (from < node.to) {
-      const to = this.#firstFrom(node, this.keys[from].charCodeAt(node.depth) + 1);
-      const child = { from, to, depth: node.depth + 1 };
-      steps.push([child, at + 1], [child, at]);
-      from = to;
-    }
-    return steps;
-  }
-
-  #follow(start, letters) {
-    let node = start;
-    for (let i = 0; i < letters.length; i++) {
-      const code = letters.charCodeAt(i);
-      const from = this.#firstFrom(node, code);
-      if (from === node.to || this.keys[from].charCodeAt(node.depth) !== code) return null;
-      node = { from, to: this.#firstFrom(node, code + 1), depth: node.depth + 1 };
-    }
-    return node;
-  }
-
-  /** The first of a node's keys whose next letter is `code` or later. */
-  #firstFrom({ from, to, depth }, code) {
-    let [low, high] = [from, to];
-    while (low < high) {
-      const middle = (low + high) >>> 1;
-      if (this.keys[middle].charCodeAt(depth) >= code) high = middle;
-      else low = middle + 1;
-    }
-    return low;
   }
 }

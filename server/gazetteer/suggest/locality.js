@@ -1,12 +1,13 @@
 // What the town or postcode in a query says about where to look.
-import { distanceM, isWithinKm } from '../../../domain/geo.js';
+import { distanceM } from '../../../domain/geo.js';
 import { COST } from './costs.js';
 
-const AREA_REACH_KM = 5;
+const AREA_REACH_M = 5000;
 
 function townsSpelled(names, text, leeway) {
   const costs = new Map();
-  names.towns.search(text, leeway, ({ town, ownCost }, spellingCost, lettersLeft) => {
+  names.towns.search(text, leeway, (i, spellingCost, lettersLeft) => {
+    const { town, ownCost } = names.towns.entries[i];
     const cost = ownCost + spellingCost + (lettersLeft > 0 ? COST.unfinished : 0);
     if (!(costs.get(town) <= cost)) costs.set(town, cost);
   });
@@ -15,24 +16,23 @@ function townsSpelled(names, text, leeway) {
 
 /** The neighbourhood or town of this name that is nearest to the centre. */
 function areaSpelled(names, text, centre) {
-  let area;
-  names.areas.search(text, { withTypo: false }, (place, cost, lettersLeft) => {
-    if (lettersLeft > 0) return;
-    if (!area || distanceM(place, centre) < distanceM(area, centre)) area = place;
+  const areas = [];
+  names.areas.search(text, { withTypo: false }, (i, cost, lettersLeft) => {
+    if (lettersLeft === 0) areas.push(names.areas.entries[i].area);
   });
-  return area;
+  return areas.sort((a, b) => distanceM(a, centre) - distanceM(b, centre))[0];
 }
 
-/** A centre and a cost for each place, from the words typed as a town; null if they are none. */
+/** From the words typed as a town: a centre, and the cost of a place so far from it; or null. */
 function lookInTown(names, text, centre, leeway) {
   const towns = townsSpelled(names, text, leeway);
   const area = areaSpelled(names, text, centre);
   if (towns.size === 0 && !area) return null;
-  const costOf = (place) =>
+  const costOf = (place, awayM) =>
     Math.min(
       towns.get(place.town) ?? Infinity,
       (towns.get(place.municipality) ?? Infinity) + COST.municipality,
-      area && isWithinKm(place, area, AREA_REACH_KM) ? COST.nearArea : COST.otherTown,
+      area && awayM <= AREA_REACH_M ? COST.nearArea : COST.otherTown,
     );
   return { centre: area ?? centre, costOf };
 }
@@ -42,7 +42,7 @@ function lookInPostcode(names, postcode, inTown) {
   const costOf = (place) => (area?.town === place.town ? 0 : COST.otherPostcode);
   return {
     centre: area ?? inTown.centre,
-    costOf: (place) => inTown.costOf(place) + costOf(place),
+    costOf: (place, awayM) => inTown.costOf(place, awayM) + costOf(place),
   };
 }
 

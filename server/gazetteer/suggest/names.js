@@ -18,64 +18,58 @@ async function* allPlaces(db) {
   } while (page.length === PAGE_SIZE);
 }
 
-function addTo(map, key, value) {
-  if (map.has(key)) map.get(key).push(value);
-  else map.set(key, [value]);
-}
-
 const headStart = ({ kind, size }) =>
   COST.size * Math.log10(size + 1) + (kind === 'town' ? COST.town : 0);
 
-/** Files a place under its name, and under each later word: "Ibsens gate" finds Henrik's. */
-function addPlace(entries, place) {
-  const words = wordsOf(place.name);
-  words.forEach((word, i) => {
-    if (i > 0 && TOO_COMMON.test(word)) return;
+/** A place is filed under its name, and under each later word: "Ibsens gate" finds Henrik's. */
+const placeEntries = (place) =>
+  wordsOf(place.name).flatMap((word, i, words) => {
+    if (i > 0 && TOO_COMMON.test(word)) return [];
     const ownCost = (i > 0 ? COST.laterWord : 0) - headStart(place);
-    addTo(entries, words.slice(i).join(''), { place, ownCost });
+    return { key: words.slice(i).join(''), place, ownCost };
   });
-}
 
 /** "Kristiansand S" and "Berg i Østfold" also answer to their first word. */
-function townLexicon(towns) {
-  const entries = new Map();
-  for (const town of towns) {
-    const words = wordsOf(town);
-    addTo(entries, words.join(''), { town, ownCost: 0 });
-    if (words.length > 1) addTo(entries, words[0], { town, ownCost: COST.respelling });
-  }
-  return new Lexicon(entries);
+function townEntries(town) {
+  const words = wordsOf(town);
+  const whole = { key: words.join(''), town, ownCost: 0 };
+  return words.length > 1 ? [whole, { key: words[0], town, ownCost: COST.respelling }] : [whole];
 }
 
-async function loadNames(db) {
-  const [entries, areas, postcodes, towns] = [new Map(), new Map(), new Map(), new Set()];
-  for await (const page of allPlaces(db)) {
-    for (const place of page) {
-      addPlace(entries, place);
-      if (place.kind === 'postcode') postcodes.set(place.name, place);
-      else if (place.kind !== 'street') addTo(areas, wordsOf(place.name).join(''), place);
-      if (place.town) towns.add(place.town);
-      if (place.municipality) towns.add(place.municipality);
-    }
-  }
+function indexNames(places, entries) {
+  const ofKind = (...kinds) => places.filter(({ kind }) => kinds.includes(kind));
+  const towns = new Set(places.flatMap(({ town, municipality }) => [town, municipality]));
+  const lexicon = new Lexicon(entries);
+  const column = (valueOf) => Float32Array.from(lexicon.entries, valueOf);
   return {
-    places: new Lexicon(entries),
-    areas: new Lexicon(areas),
-    towns: townLexicon(towns),
-    postcodes,
+    places: lexicon,
+    // Two letters match thousands of entries, which are weighed far quicker from flat columns.
+    ownCosts: column(({ ownCost }) => ownCost),
+    lats: column(({ place }) => place.lat),
+    lons: column(({ place }) => place.lon),
+    areas: new Lexicon(
+      ofKind('town', 'neighbourhood').map((area) => ({ key: wordsOf(area.name).join(''), area })),
+    ),
+    towns: new Lexicon([...towns].filter(Boolean).flatMap(townEntries)),
+    postcodes: new Map(ofKind('postcode').map((place) => [place.name, place])),
   };
 }
 
-/** Gives a function for the current names, which reads them again after any import. */
+async function loadNames(db, revision) {
+  const [places, entries] = [[], []];
+  for await (const page of allPlaces(db)) {
+    places.push(...page);
+    entries.push(...page.flatMap(placeEntries));
+  }
+  return { revision, ...indexNames(places, entries) };
+}
+
+/** Gives `namesAsOf(revision)`, which reads the names only if those held are older. */
 export function createNameCache(db) {
   let held = null;
-  return async function currentNames() {
-    const { revision } = await db.one({
-      name: 'gazetteer revision',
-      text: 'select revision from gazetteer_state',
-    });
+  return function namesAsOf(revision) {
     if (!(held?.revision >= revision)) {
-      const names = loadNames(db).catch((error) => {
+      const names = loadNames(db, revision).catch((error) => {
         held = null;
         throw error;
       });

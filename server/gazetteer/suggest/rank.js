@@ -34,12 +34,16 @@ function offerMatches(names, { name, number, letter }, where, leeway, shortlist)
   const { toXy } = planeAround(where.centre);
   const unfinished = (lettersLeft) =>
     number ? COST.unfinishedBeforeNumber + COST.letterLeft * lettersLeft : COST.unfinished;
-  names.places.search(name, leeway, ({ place, ownCost }, spellingCost, lettersLeft) => {
-    let cost = ownCost + spellingCost + (lettersLeft > 0 ? unfinished(lettersLeft) : 0);
-    if (cost >= shortlist.ceiling || (number && place.kind !== 'street')) return;
-    const { x, y } = toXy(place);
-    cost += COST.distance * Math.log10(1 + Math.sqrt(x * x + y * y) / NEARBY_M);
-    if (cost < shortlist.ceiling) cost += where.costOf(place);
+  names.places.search(name, leeway, (i, spellingCost, lettersLeft) => {
+    let cost = names.ownCosts[i] + spellingCost + (lettersLeft > 0 ? unfinished(lettersLeft) : 0);
+    if (cost >= shortlist.ceiling) return;
+    const { x, y } = toXy({ lat: names.lats[i], lon: names.lons[i] });
+    const awayM = Math.sqrt(x * x + y * y);
+    cost += COST.distance * Math.log10(1 + awayM / NEARBY_M);
+    if (cost >= shortlist.ceiling) return;
+    const { place } = names.places.entries[i];
+    if (number && place.kind !== 'street') return;
+    cost += where.costOf(place, awayM);
     if (cost < shortlist.ceiling) shortlist.offer({ place, number, letter, cost });
   });
 }

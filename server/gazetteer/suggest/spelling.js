@@ -47,9 +47,16 @@ const pairs = [
   ...ONE_WAY,
 ];
 
-const pairsByInitial = new Map(
-  pairs.map(([[initial]]) => [initial, pairs.filter(([typed]) => typed[0] === initial)]),
-);
+const respellingsByInitial = new Map();
+for (const [typed, stored] of pairs) {
+  const others = respellingsByInitial.get(typed[0]) ?? [];
+  respellingsByInitial.set(typed[0], [...others, { typed, stored }]);
+}
 
-/** The `[typed, stored]` respellings that may start with a letter. */
-export const respellingsFrom = (letter) => pairsByInitial.get(letter) ?? [];
+/** For each position in `text`, the `{typed, stored}` respellings that start there. */
+export const respellingsIn = (text) =>
+  text
+    .split('')
+    .map((letter, at) =>
+      (respellingsByInitial.get(letter) ?? []).filter(({ typed }) => text.startsWith(typed, at)),
+    );
