@@ -14,6 +14,7 @@ import { navigationRef } from '../../utils/navigationRef';
 import { usePushChannel } from './usePushChannel';
 
 const PREVIEW_LENGTH = 120;
+const QUIET_ACTIONS = ['start', 'end', 'money'];
 
 function isBeingRead(conversationId) {
   const route = navigationRef.isReady() && navigationRef.getCurrentRoute();
@@ -41,8 +42,9 @@ export function useLiveUpdates() {
   });
 
   useSocketEvent('booking:status', ({ bookingId, status, action, actorId }) => {
+    if (QUIET_ACTIONS.includes(action)) return;
     refetch(['Conversation']);
-    if (actorId === userId || action === 'start' || action === 'end') return;
+    if (actorId === userId) return;
     notify('booking', bookingId, t(`messaging.changes.${status}`), t('messaging.push.bookingHelp'));
   });
 
