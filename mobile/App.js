@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,13 +11,14 @@ import FlashMessages from './components/ui/FlashMessages';
 import { useAppFonts } from './hooks/useAppFonts';
 import './locales';
 import { startCrashReports } from './platform/crashReports';
-import { createStore } from './store';
+import { createStore, startPersisting } from './store';
 import { colors, sizes } from './theme';
 
 startCrashReports();
 
 export default function App() {
   const [store] = useState(createStore);
+  useEffect(() => startPersisting(store), [store]);
   const fontsReady = useAppFonts();
 
   return (

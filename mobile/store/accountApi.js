@@ -19,7 +19,7 @@ export const accountApi = api.injectEndpoints({
     saveVehicle: build.mutation({
       query: ({ id, ...body }) =>
         id ? patch(`/api/vehicles/${id}`, body) : post('/api/vehicles', body),
-      invalidatesTags: onSuccess(['Vehicle', 'Space']),
+      invalidatesTags: onSuccess(['Vehicle', 'Space', 'Quote']),
     }),
     removeVehicle: build.mutation({
       query: (id) => remove(`/api/vehicles/${id}`),

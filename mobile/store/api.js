@@ -10,6 +10,7 @@ export const TAGS = [
   'Report',
   'Space',
   'Booking',
+  'Quote',
   'Checkout',
   'Money',
   'Payout',

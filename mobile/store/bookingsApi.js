@@ -6,7 +6,7 @@ export const BOOKING_TAGS = ['Booking', 'Checkout', 'Money', 'Space', 'Request',
 
 export const bookingsApi = api.injectEndpoints({
   endpoints: (build) => ({
-    quote: build.query({ query: (body) => post('/api/quotes', body), providesTags: ['Space'] }),
+    quote: build.query({ query: (body) => post('/api/quotes', body), providesTags: ['Quote'] }),
     openCheckout: build.mutation({
       query: (body) => post('/api/checkouts', body),
       invalidatesTags: (checkout, error) =>

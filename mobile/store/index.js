@@ -45,7 +45,7 @@ const PERSISTENCE = {
 };
 
 export function createStore() {
-  const store = configureStore({
+  return configureStore({
     reducer: persistReducer(PERSISTENCE, forgetful),
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
@@ -54,6 +54,9 @@ export function createStore() {
         api.middleware,
       ),
   });
-  persistStore(store, null, () => store.dispatch(restoreSession()));
-  return store;
+}
+
+/** Loads what was saved and keeps saving, until the function that it gives is called. */
+export function startPersisting(store) {
+  return persistStore(store, null, () => store.dispatch(restoreSession())).pause;
 }

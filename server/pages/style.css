@@ -39,15 +39,8 @@ header a {
   color: var(--wordmark);
 }
 .logo {
-  display: grid;
-  place-items: center;
   width: 36px;
-  height: 36px;
-  border-radius: 50%;
-  background: var(--brand);
-  color: #fff;
-  font-size: 20px;
-  font-weight: 700;
+  color: var(--brand);
 }
 .wordmark {
   color: var(--wordmark);
