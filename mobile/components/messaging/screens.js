@@ -5,6 +5,7 @@ import MyRequestScreen from './requests/MyRequestScreen';
 import MyRequestsScreen from './requests/MyRequestsScreen';
 import OfferDetailScreen from './requests/OfferDetailScreen';
 import OpenRequestsScreen from './requests/OpenRequestsScreen';
+import RequestParkingScreen from './requests/RequestParkingScreen';
 
 export default [
   { name: 'Messages', path: 'messages', tab: 'message-text-outline', component: MessagesScreen },
@@ -14,4 +15,5 @@ export default [
   { name: 'AnswerRequest', path: 'open-requests/:requestId', component: AnswerRequestScreen },
   { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
   { name: 'OfferDetail', path: 'offers/:offerId', component: OfferDetailScreen },
+  { name: 'RequestParking', path: 'request-parking', component: RequestParkingScreen },
 ];
