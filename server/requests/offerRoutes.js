@@ -14,7 +14,7 @@ import {
   requireSent,
 } from './offers.js';
 import { presentCandidate, presentOffer } from './present.js';
-import { requireOpen, visibleRequest } from './requests.js';
+import { visibleRequest } from './requests.js';
 
 const key = { seq: 'integer' };
 
@@ -41,7 +41,6 @@ export function offerRoutes({ db, clock, messages, notifications, lifecycle }) {
     .get('/requests/:id/spaces', async (req, res) => {
       const [ownerId, now] = [req.user.id, clock.now()];
       const request = await visibleRequest(db, ownerId, req.params.id);
-      requireOpen(request, now);
       const fetch = (limit, after) =>
         listCandidateSpaces(db, { requestId: request.id, ownerId, now, limit, after });
       const present = (space) => presentCandidate(space, request, now);

@@ -33,7 +33,7 @@ export function useLiveUpdates() {
   useConversationsInfiniteQuery(undefined, { selectFromResult: () => ({}) });
 
   // Events are not replayed: whatever happened while the socket was down must be fetched.
-  useSocketEvent('connect', () => refetch(OFFER_TAGS));
+  useSocketEvent('connect', () => refetch([...OFFER_TAGS, 'Badge']));
   useSocketEvent('offer:status', () => refetch(OFFER_TAGS));
 
   useSocketEvent('offer:new', ({ offerId }) => {

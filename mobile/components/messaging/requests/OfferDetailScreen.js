@@ -42,17 +42,20 @@ export default function OfferDetailScreen({ route, navigation }) {
     if (!isWaiting) return null;
     if (!isDriver) return <EndOfferButton offerId={offerId} action="withdraw" />;
     return (
-      <ConfirmFooter
-        checkout={checkout}
-        totalOre={totalOre}
-        title={
-          totalOre
-            ? t('messaging.offer.acceptAndPay', { total: format.money(totalOre) })
-            : t('messaging.offer.accept')
-        }
-        disabled={Boolean(obstacle)}
-        onConfirm={() => checkout.confirm({ offerId, quoteVersion })}
-      />
+      <>
+        <ConfirmFooter
+          checkout={checkout}
+          totalOre={totalOre}
+          title={
+            totalOre
+              ? t('messaging.offer.acceptAndPay', { total: format.money(totalOre) })
+              : t('messaging.offer.accept')
+          }
+          disabled={Boolean(obstacle)}
+          onConfirm={() => checkout.confirm({ offerId, quoteVersion })}
+        />
+        <EndOfferButton compact offerId={offerId} action="decline" />
+      </>
     );
   }
 
@@ -61,12 +64,7 @@ export default function OfferDetailScreen({ route, navigation }) {
       {obstacle && <Notice tone="error" text={errorText({ code: obstacle })} />}
       <OfferFacts offer={offer} />
       {isWaiting && space && <TermsCard terms={{ ...offer, instantBook: true }} />}
-      {isWaiting && isDriver && (
-        <>
-          <Notice text={t('messaging.offer.notHeld')} />
-          <EndOfferButton offerId={offerId} action="decline" />
-        </>
-      )}
+      {isWaiting && isDriver && <Notice text={t('messaging.offer.notHeld')} />}
     </Screen>
   );
 }

@@ -34,8 +34,13 @@ function firstStay({ start, end }) {
   return { start: toIso(toMs(wanted.start) + shift), end: toIso(toMs(wanted.end) + shift) };
 }
 
-const firstPlace = ({ lat, lon, label }) =>
-  label && lat && lon ? { label, location: { lat: Number(lat), lon: Number(lon) } } : null;
+const firstPlace = ({ lat, lon, label }, t) =>
+  lat && lon
+    ? {
+        label: label || t('messaging.form.searchedArea'),
+        location: { lat: Number(lat), lon: Number(lon) },
+      }
+    : null;
 
 export default function RequestParkingScreen({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
@@ -43,7 +48,7 @@ export default function RequestParkingScreen({ route: { params = {} }, navigatio
   const { vehicle } = useChosenVehicle();
   const [requestParking] = useRequestParkingMutation();
   const [note, saveNote] = useRemembered('requestNote', '');
-  const [place, setPlace] = useState(() => firstPlace(params));
+  const [place, setPlace] = useState(() => firstPlace(params, t));
   const [isChoosingTimes, setIsChoosingTimes] = useState(false);
 
   const blank = { centre: place?.location ?? null, radiusKm: 1, note, ...firstStay(params) };
