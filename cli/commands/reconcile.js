@@ -1,5 +1,6 @@
 import { calendarDate, parse, record } from '../../domain/schemas/fields.js';
 import { osloInstant } from '../../domain/time.js';
+import { isStripeError } from '../../server/payments/calls.js';
 import { describeReport } from '../../server/reconcile/describe.js';
 import { reconcile } from '../../server/reconcile/index.js';
 import { UsageError } from '../../server/usageError.js';
@@ -8,7 +9,7 @@ import { withProduct } from '../context.js';
 const optionsSchema = record({ since: calendarDate() });
 
 function explainStripeFailure(error) {
-  if (!error.type?.startsWith('Stripe')) throw error;
+  if (!isStripeError(error)) throw error;
   throw new UsageError(`Stripe could not be read, so the comparison is not done: ${error.message}`);
 }
 

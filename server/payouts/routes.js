@@ -10,7 +10,7 @@ const onboardingSchema = record({ client: oneOf(['app', 'web']).default('app') }
 export const ifStripeFails = (log, otherwise) => (error) => {
   if (!(error instanceof Stripe.errors.StripeError)) throw error;
   const { type, code, requestId } = error;
-  log.warn({ stripe: { type, code, requestId } }, 'a call about a payout account failed');
+  log.warn({ stripe: { type, code, requestId } }, 'a call to Stripe failed');
   return otherwise();
 };
 
