@@ -23,7 +23,9 @@ export default {
       locate: 'Show spaces near me',
       denied: 'Allow location to see spaces near you',
       unavailable: 'Your location was not found. Try again',
-      howToAllow: 'Location is switched off for {{product}}. Allow it in the browser’s settings.',
+      allowInBrowser:
+        'Location is switched off for {{product}}. Allow it in the browser’s settings.',
+      openSettings: 'Location is switched off for {{product}}. Press here to open Settings.',
     },
     when: {
       now: 'Now',
@@ -32,7 +34,6 @@ export default {
     },
     filters: {
       title: 'Filters',
-      open: 'Filters',
       openCounted: 'Filters, {{number}} in use',
       apply: 'Show spaces',
       reset: 'Clear filters',
@@ -40,7 +41,6 @@ export default {
       freeOfCharge: 'Free of charge',
       hasCharger: 'Has a charger',
       instantBook: 'Instant booking',
-      instantBookHint: 'No waiting for the owner’s answer',
       maxPriceOrePerHour: 'Highest price an hour',
       anyPrice: 'Any',
       marketplaceId: 'Marketplace',
@@ -67,7 +67,9 @@ export default {
       expand: 'Show more of the list',
       collapse: 'Show the map',
       emptyTitle: 'Nothing free here just then',
-      empty: 'Tell the neighbours what you need, and they can send you an offer.',
+      noneSuits: 'None of these suit you?',
+      ask: 'Ask the neighbours',
+      askNeighbours: 'Say what you need, and owners nearby can send you an offer.',
       goHome: 'See spaces elsewhere',
     },
     misses: {
@@ -100,7 +102,7 @@ export default {
       maxLength: 'Max length',
       maxHeight: 'Max height',
       cm: '{{cm}} cm',
-      noLimit: 'Any',
+      noLimit: 'None',
       marketplace: 'Marketplace',
       owner: 'Owner',
       cancelBefore_one:
@@ -111,7 +113,7 @@ export default {
       book: 'Book',
       edit: 'Edit your space',
       withFee: 'with fee',
-      fits: 'Your vehicle fits.',
+      fits: 'Your vehicle fits',
       vehicle_too_long:
         'Your vehicle is {{sizeCm}} cm long. The space takes at most {{limitCm}} cm.',
       vehicle_too_high:

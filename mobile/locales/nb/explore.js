@@ -23,7 +23,9 @@ export default {
       locate: 'Vis plasser nær meg',
       denied: 'Tillat posisjon for å se plasser nær deg',
       unavailable: 'Fant ikke posisjonen din. Prøv igjen',
-      howToAllow: 'Posisjon er slått av for {{product}}. Tillat det i nettleserens innstillinger.',
+      allowInBrowser:
+        'Posisjon er slått av for {{product}}. Tillat det i nettleserens innstillinger.',
+      openSettings: 'Posisjon er slått av for {{product}}. Trykk her for å åpne Innstillinger.',
     },
     when: {
       now: 'Nå',
@@ -32,7 +34,6 @@ export default {
     },
     filters: {
       title: 'Filtre',
-      open: 'Filtre',
       openCounted: 'Filtre, {{number}} i bruk',
       apply: 'Vis plasser',
       reset: 'Nullstill filtre',
@@ -40,7 +41,6 @@ export default {
       freeOfCharge: 'Gratis',
       hasCharger: 'Har lader',
       instantBook: 'Direktebestilling',
-      instantBookHint: 'Du slipper å vente på svar fra utleier',
       maxPriceOrePerHour: 'Høyeste timepris',
       anyPrice: 'Alle',
       marketplaceId: 'Markedsplass',
@@ -67,7 +67,9 @@ export default {
       expand: 'Vis mer av listen',
       collapse: 'Vis kartet',
       emptyTitle: 'Ingenting ledig her akkurat da',
-      empty: 'Fortell naboene hva du trenger, så kan de sende deg et tilbud.',
+      noneSuits: 'Passer ingen av disse?',
+      ask: 'Spør naboene',
+      askNeighbours: 'Si hva du trenger, så kan utleiere i nærheten sende deg et tilbud.',
       goHome: 'Se plasser andre steder',
     },
     misses: {
@@ -100,7 +102,7 @@ export default {
       maxLength: 'Maks lengde',
       maxHeight: 'Maks høyde',
       cm: '{{cm}} cm',
-      noLimit: 'Fri',
+      noLimit: 'Ingen',
       marketplace: 'Markedsplass',
       owner: 'Utleier',
       cancelBefore_one:
@@ -111,7 +113,7 @@ export default {
       book: 'Bestill',
       edit: 'Rediger plassen din',
       withFee: 'med gebyr',
-      fits: 'Kjøretøyet ditt får plass.',
+      fits: 'Kjøretøyet ditt får plass',
       vehicle_too_long: 'Kjøretøyet er {{sizeCm}} cm langt. Plassen tar høyst {{limitCm}} cm.',
       vehicle_too_high: 'Kjøretøyet er {{sizeCm}} cm høyt. Plassen tar høyst {{limitCm}} cm.',
       notOffered: 'Denne plassen kan ikke bestilles nå.',

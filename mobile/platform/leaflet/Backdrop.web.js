@@ -1,4 +1,3 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import L from 'leaflet';
 import { useContext, useEffect, useState } from 'react';
 import { useFormat } from '../../hooks/useFormat';
@@ -11,7 +10,20 @@ import { metresPerPixel } from './scale.web';
 // Drawn this much beyond each edge, so that a drag has something to bring into view.
 const OVERDRAW = 0.25;
 
-const frameOf = (map) => (map.getSize().y > 0 ? toBounds(map.getBounds().pad(OVERDRAW / 2)) : null);
+// The server gives streets for a box up to this long. The ends of a tall map lie under its controls.
+const STREETS_UP_TO_M = 11_800;
+const LEAST_SHARE = 0.55;
+
+function frameOf(map) {
+  const { x, y } = map.getSize();
+  const share = STREETS_UP_TO_M / (Math.max(x, y) * metresPerPixel(map));
+  const cut = share >= LEAST_SHARE && share < 1 ? (1 - share) / 2 : 0;
+  const corners = [
+    [0, y * cut],
+    [x, y * (1 - cut)],
+  ];
+  return toBounds(L.latLngBounds(corners.map((point) => map.containerPointToLatLng(point))));
+}
 
 /** A map drawn from the gazetteer, on one canvas that Leaflet moves and scales between drawings. */
 export default function Backdrop({ ringsFrom }) {
@@ -21,7 +33,7 @@ export default function Backdrop({ ringsFrom }) {
   const [overlay] = useState(() =>
     L.svgOverlay(document.createElement('canvas'), map.getBounds(), { pane: 'tilePane' }),
   );
-  const { data } = useBackdropQuery(frame ?? skipToken, { refetchOnFocus: false });
+  const { data } = useBackdropQuery(frame, { refetchOnFocus: false });
   const { lat, lon } = ringsFrom ?? {};
 
   useEffect(() => {
@@ -43,7 +55,6 @@ export default function Backdrop({ ringsFrom }) {
     const origin = map.project(map.containerPointToLatLng(corners[0]));
     const sheet = {
       pen,
-      size,
       metre: 1 / metresPerPixel(map),
       at: (point) => map.project(L.latLng(point)).subtract(origin),
     };

@@ -40,13 +40,14 @@ export default function Ground({ bottom, ringsFrom }) {
     <>
       {!tileUrl && <Backdrop ringsFrom={ringsFrom} />}
       <View style={[styles.corner, { bottom: bottom + spacing.sm }]}>
-        <View aria-hidden style={[styles.scale, { width: scaleM / resolution }]}>
-          <Text variant="tab" color="mapLabel" style={styles.length}>
+        <View aria-hidden style={styles.plate}>
+          <Text variant="tab" color="mapLabel">
             {format.distance(scaleM)}
           </Text>
+          <View style={[styles.scale, { width: scaleM / resolution }]} />
         </View>
         {tileUrl && (
-          <Text variant="tab" color="mapLabel" style={styles.credit}>
+          <Text variant="tab" color="mapLabel" style={styles.plate}>
             {config.tileCredit}
           </Text>
         )}
@@ -56,8 +57,13 @@ export default function Ground({ bottom, ringsFrom }) {
 }
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', left: spacing.card, gap: spacing.xs, pointerEvents: 'none' },
-  scale: { height: 5, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.mapLabel },
-  length: { position: 'absolute', bottom: 4, left: 2, whiteSpace: 'nowrap' },
-  credit: { paddingHorizontal: spacing.xs, backgroundColor: colors.frost },
+  corner: {
+    position: 'absolute',
+    left: spacing.field,
+    maxWidth: '34%',
+    gap: 2,
+    pointerEvents: 'none',
+  },
+  plate: { alignSelf: 'flex-start', padding: 3, borderRadius: 4, backgroundColor: colors.frost },
+  scale: { height: 4, borderWidth: 1.5, borderTopWidth: 0, borderColor: colors.mapLabel },
 });

@@ -1,76 +1,74 @@
-// A sheet is `{pen, size, metre, at}`: a canvas context, its size, the pixels in a metre, and the
-// pixel of a location.
+// A sheet is `{pen, metre, at}`: a canvas context, the pixels in a metre, and a location's pixel.
 import { brandAlpha, colors, fonts } from '../../theme';
+import { paintGround, stroke } from './paintGround.web';
 import { roundDistance } from './scale.web';
 
-const MAIN_STREET_SIZE = 45;
+const lettering = (px, family, color, letterSpacing = '0px') => ({
+  px,
+  family,
+  color,
+  letterSpacing,
+});
 
-function stroke(pen, path, color, width) {
-  Object.assign(pen, { strokeStyle: color, lineWidth: width, lineCap: 'round', lineJoin: 'round' });
-  pen.stroke(path);
+const LETTERING = {
+  town: lettering(14, fonts.bold, colors.wordmark, '0.3px'),
+  neighbourhood: lettering(11, fonts.semibold, colors.mapLabel, '1.2px'),
+  street: lettering(11, fonts.regular, colors.mapLabel),
+  house: lettering(9, fonts.regular, colors.secondary),
+  ring: lettering(10, fonts.semibold, colors.brand),
+};
+const RING_GAP = 170;
+const LEAST_METRE_FOR_NUMBERS = 1.1;
+
+/** Gives `write`, which leaves out a text that would run into one already written. */
+function createWriter({ pen }) {
+  const taken = [];
+  return (text, { x, y }, { px, family, color, letterSpacing }, degrees = 0) => {
+    Object.assign(pen, { font: `${px}px ${family}`, letterSpacing });
+    const angle = (degrees * Math.PI) / 180;
+    const { width } = pen.measureText(text);
+    const beads = Array.from({ length: Math.ceil(width / px) + 1 }, (_, i) => {
+      const along = Math.min(i * px, width) - width / 2;
+      return { x: x + along * Math.cos(angle), y: y + along * Math.sin(angle) };
+    });
+    if (beads.some((a) => taken.some((b) => Math.hypot(a.x - b.x, a.y - b.y) < px + 2))) return;
+    taken.push(...beads);
+
+    pen.save();
+    pen.translate(x, y);
+    pen.rotate(angle);
+    Object.assign(pen, { fillStyle: color, textAlign: 'center', textBaseline: 'middle' });
+    Object.assign(pen, { strokeStyle: colors.frost, lineWidth: 3 });
+    pen.strokeText(text, 0, 0);
+    pen.fillText(text, 0, 0);
+    pen.restore();
+  };
 }
 
-function pathOf({ at }, streets) {
-  const path = new Path2D();
-  for (const line of streets.flatMap(({ lines }) => lines))
-    line.map(at).forEach(({ x, y }, i) => (i ? path.lineTo(x, y) : path.moveTo(x, y)));
-  return path;
-}
-
-function paintStreets(sheet, streets) {
-  const { pen, metre } = sheet;
-  const isMain = ({ size }) => size >= MAIN_STREET_SIZE;
-  const classes = [
-    [
-      pathOf(
-        sheet,
-        streets.filter((street) => !isMain(street)),
-      ),
-      Math.max(1, 9 * metre),
-    ],
-    [pathOf(sheet, streets.filter(isMain)), Math.max(2, 14 * metre)],
-  ];
-  for (const [path] of classes) stroke(pen, path, colors.mapBlock, 90 * metre);
-  for (const [path, width] of classes) stroke(pen, path, colors.mapStreetEdge, width + 1.5);
-  for (const [path, width] of classes) stroke(pen, path, colors.mapStreet, width);
-}
-
-function write(pen, text, { x, y }, { font, color, angle = 0 }) {
-  pen.save();
-  pen.translate(x, y);
-  pen.rotate((angle * Math.PI) / 180);
-  Object.assign(pen, { font, fillStyle: color, textAlign: 'center', textBaseline: 'middle' });
-  Object.assign(pen, { strokeStyle: colors.mapStreet, lineWidth: 3, lineJoin: 'round' });
-  pen.strokeText(text, 0, 0);
-  pen.fillText(text, 0, 0);
-  pen.restore();
-}
-
-function paintRings({ pen, metre, at }, { from, textOf }) {
+function paintRings({ pen, metre, at }, write, { from, textOf }) {
   const { x, y } = at(from);
-  const stepM = roundDistance(150 / metre);
+  const stepM = roundDistance(RING_GAP / metre);
   for (const metres of [stepM, 2 * stepM, 3 * stepM]) {
     const ring = new Path2D();
     ring.arc(x, y, metres * metre, 0, 2 * Math.PI);
-    stroke(pen, ring, brandAlpha(0.25), 1);
-    const look = { font: `10px ${fonts.semibold}`, color: colors.brand };
-    write(pen, textOf(metres), { x, y: y - metres * metre }, look);
+    pen.setLineDash([1, 5]);
+    stroke(pen, ring, brandAlpha(0.55), 1.4);
+    pen.setLineDash([]);
+    write(textOf(metres), { x: x - metres * metre, y }, LETTERING.ring, -90);
   }
 }
 
 export function paintBackdrop(sheet, layers, rings) {
-  const { streets = [], streetNames = [], places = [] } = layers ?? {};
-  paintStreets(sheet, streets);
-  if (rings) paintRings(sheet, rings);
+  const { streets = [], streetNames = [], places = [], addresses = [] } = layers ?? {};
+  const write = createWriter(sheet);
+  paintGround(sheet, { streets, places });
+  if (rings) paintRings(sheet, write, rings);
+  // Among named streets, a town's name would seem to mark a spot.
+  const areas = places.filter(({ kind }) => kind !== 'town' || streetNames.length === 0);
+  for (const { name, kind, location } of areas)
+    write(kind === 'town' ? name : name.toUpperCase(), sheet.at(location), LETTERING[kind]);
   for (const { name, location, angle } of streetNames)
-    write(sheet.pen, name, sheet.at(location), {
-      font: `11px ${fonts.regular}`,
-      color: colors.mapLabel,
-      angle,
-    });
-  for (const { name, location } of places)
-    write(sheet.pen, name, sheet.at(location), {
-      font: `13px ${fonts.semibold}`,
-      color: colors.mapLabel,
-    });
+    write(name, sheet.at(location), LETTERING.street, angle);
+  if (sheet.metre < LEAST_METRE_FOR_NUMBERS) return;
+  for (const { number, location } of addresses) write(number, sheet.at(location), LETTERING.house);
 }

@@ -1,5 +1,10 @@
-export const metresPerPixel = (map) =>
-  map.distance(map.containerPointToLatLng([0, 0]), map.containerPointToLatLng([100, 0])) / 100;
+export function metresPerPixel(map) {
+  const middle = map.getSize().divideBy(2);
+  const [from, to] = [middle, middle.add([10, 0])].map((point) =>
+    map.containerPointToLatLng(point),
+  );
+  return map.distance(from, to) / 10;
+}
 
 /** The longest of 10, 20, 50, 100 … metres that is at most `metres`. */
 export function roundDistance(metres) {

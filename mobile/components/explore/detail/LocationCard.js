@@ -35,14 +35,14 @@ export default function LocationCard({ space, onMarketplacePress }) {
       </MapBoundary>
       <Row
         icon="home-group"
-        label={t('explore.space.marketplace')}
-        value={space.marketplaceName}
+        label={space.marketplaceName}
+        detail={t('explore.space.marketplace')}
         onPress={onMarketplacePress}
       />
       <Row
         icon="account-outline"
-        label={t('explore.space.owner')}
-        value={nameOf(space.owner)}
+        label={nameOf(space.owner)}
+        detail={t('explore.space.owner')}
         last
       />
     </Card>

@@ -1,0 +1,58 @@
+import { OSLO_CENTRE, distanceM } from '@naboplass/domain/geo';
+import { useEffect, useRef, useState } from 'react';
+import { useLatest } from '../../../hooks/useLatest';
+import { boundsAround, boundsOf, isInside } from '../../../utils/bounds';
+
+const NEIGHBOURHOOD_M = 350;
+const FRAMED_SPACES = 8;
+const LEAST_MARGIN_M = 20;
+
+/** Bounds with room for the pins that stand on these points. */
+function frame(points, leastM) {
+  const spreadM = Math.max(...points.map((point) => distanceM(point, points[0])));
+  return { bounds: boundsOf(points, Math.max(leastM, spreadM / 3)) };
+}
+
+/** The search's centre and the nearest spaces, leaving out those far beyond the very nearest. */
+function frameResults({ centre, spaces, misses }) {
+  const nearest = [...(spaces.length ? spaces : misses)].sort((a, b) => a.distanceM - b.distanceM);
+  const reachM = Math.max(3 * NEIGHBOURHOOD_M, 2 * nearest[0]?.distanceM);
+  const framed = nearest.slice(0, FRAMED_SPACES).filter((space) => space.distanceM <= reachM);
+  return frame(
+    [centre, ...framed.map(({ location }) => location)],
+    framed.length ? 120 : NEIGHBOURHOOD_M,
+  );
+}
+
+/** Aims the map at each new origin and its first results, until the user moves it themselves. */
+export function useCamera(origin, results) {
+  const [camera, setCamera] = useState(() => ({
+    bounds: boundsAround(origin.location ?? OSLO_CENTRE, NEIGHBOURHOOD_M),
+  }));
+  const [view, setView] = useState(null);
+  const [pannedFrom, setPannedFrom] = useState(null);
+  const framedOrigin = useRef(null);
+  const latestResults = useLatest(results);
+  const isPanned = pannedFrom === origin;
+  const { isSettled } = results;
+
+  useEffect(() => {
+    if (!isSettled || framedOrigin.current === origin) return;
+    // An area is where the map already stands, unless it is one from the last launch.
+    const isInPlace =
+      isPanned ||
+      (origin.kind === 'area' && framedOrigin.current && origin.radiusKm === origin.seenKm);
+    framedOrigin.current = origin;
+    if (!isInPlace) setCamera(frameResults(latestResults.current));
+  }, [origin, isSettled, isPanned, latestResults]);
+
+  return {
+    camera,
+    view,
+    isPanned,
+    onViewChange: setView,
+    onGesture: () => setPannedFrom(origin),
+    zoomTo: (points) => setCamera(frame(points, LEAST_MARGIN_M)),
+    reveal: (point) => view && !isInside(point, view.bounds) && setCamera({ centre: point }),
+  };
+}

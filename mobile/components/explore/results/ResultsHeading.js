@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
+import Chip from '../../ui/Chip';
+import OsloTimeNote from '../../ui/OsloTimeNote';
+import Stack from '../../ui/Stack';
+import Text from '../../ui/Text';
+
+function countOf({ spaces, hasMore, isStale, query }, t) {
+  if (query.isError && !spaces) return t('common.loadFailed');
+  if (!spaces || isStale) return t('explore.results.searching');
+  return hasMore
+    ? t('explore.results.many', { number: spaces.length })
+    : t('explore.results.count', { count: spaces.length });
+}
+
+export default function ResultsHeading({ search, results, children }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const order = t(`explore.results.order.${search.order}`);
+  return (
+    <Stack row gap={0} style={styles.heading}>
+      <Stack grow gap={0}>
+        <Text heading aria-live="polite" variant="subheader">
+          {countOf(results, t)}
+        </Text>
+        <Text variant="caption">{format.stay(search.stay)}</Text>
+        <OsloTimeNote at={search.stay.start} />
+      </Stack>
+      {results.spaces?.length > 1 && (
+        <Chip
+          icon="swap-vertical"
+          title={order}
+          label={t('explore.results.orderLabel', { order })}
+          onPress={() => search.setOrder(search.order === 'distance' ? 'total' : 'distance')}
+        />
+      )}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingLeft: spacing.card, paddingRight: spacing.xs, paddingBottom: spacing.sm },
+});
