@@ -16,6 +16,7 @@ import {
 } from './fields.js';
 
 export const MAX_PHOTOS = 6;
+export const PHOTO_SIDE = 1600;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
@@ -60,9 +61,13 @@ export const spaceSchema = record({
 
 export const spaceChangeSchema = spaceSchema.partial().shape({ version: integer(1, 2 ** 31 - 1) });
 
-/** The form takes the price in kroner, as typed. */
+const opensAtAll = (windows, { parent, options }) =>
+  !options.context?.isNew || windows.length > 0 || parent.openPeriods.length > 0;
+
+/** The form takes the price in kroner, as typed, and lists no new space that is never open. */
 export const spaceFormSchema = spaceSchema.shape({
   priceOrePerHour: typed(readPriceOre, priceOre()),
+  windows: spaceSchema.fields.windows.test('opens', 'no_hours', opensAtAll),
 });
 
 export const rangeSchema = record({

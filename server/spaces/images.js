@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { Refusal, invalid } from '../../domain/refusal.js';
-import { MAX_PHOTO_PIXELS } from '../../domain/schemas/space.js';
+import { MAX_PHOTO_PIXELS, PHOTO_SIDE } from '../../domain/schemas/space.js';
 
-const LONGEST_SIDE = { image: 1600, thumb: 480 };
+const THUMB_SIDE = 480;
 
 // JPEG, PNG and WebP. No other of libvips's parsers is shown an upload.
 const SIGNATURE = /^(ffd8ff|89504e47|52494646.{8}57454250)/;
@@ -36,7 +36,7 @@ export async function reencode(upload) {
       .jpeg({ quality: 80 })
       .toBuffer();
   return inTurn(async () => {
-    const image = await shrink(upload, LONGEST_SIDE.image).catch(refuseAsDamaged);
-    return { image, thumb: await shrink(image, LONGEST_SIDE.thumb) };
+    const image = await shrink(upload, PHOTO_SIDE).catch(refuseAsDamaged);
+    return { image, thumb: await shrink(image, THUMB_SIDE) };
   });
 }

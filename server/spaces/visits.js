@@ -8,26 +8,27 @@ import { personJson, presentPerson } from '../accounts/present.js';
 export const visitsDuring = (db, { spaceId, start, end, now }) =>
   db.query(
     `select b.id as booking_id, b.status, b.start_at as start, b.end_at as end, b.plate,
-       b.length_cm, b.height_cm, b.space_address, ${personJson('d')} as driver
+       b.total_ore, b.length_cm, b.height_cm, b.space_address, ${personJson('d')} as driver
      from bookings b
      join users d on d.id = b.driver_id
      where b.space_id = $1 and b.start_at < $3 and b.end_at > $2 and b.end_at < $4
        and b.status not in ('cancelled', 'rejected')
      union all
-     select null, 'held', lower(during), upper(during), null, null, null, null, null
+     select null, 'held', lower(during), upper(during), null, null, null, null, null, null
      from slots where space_id = $1 and during && tstzrange($2, $3) and held_until > $5
      order by start`,
     [spaceId, start, end, new Date(toMs(end) + MAX_STAY), now],
   );
 
 export function presentVisit(visit, now) {
-  const { bookingId, status, start, end, driver, plate, lengthCm, heightCm } = visit;
+  const { bookingId, status, start, end, totalOre, driver, plate, lengthCm, heightCm } = visit;
   if (!bookingId) return { status, start, end };
   return {
     bookingId,
     status,
     start,
     end,
+    totalOre,
     driver: presentPerson(driver),
     vehicle: { lengthCm, heightCm, ...(isDisclosed(visit, 'plate', now) && { plate }) },
   };

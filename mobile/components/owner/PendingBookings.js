@@ -1,0 +1,57 @@
+import { toMs } from '@naboplass/domain/time';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { itemsOf } from '../../store/api';
+import AnswerButtons from '../bookings/AnswerButtons';
+import Button from '../ui/Button';
+import Card from '../ui/Card';
+import Section from '../ui/Section';
+import Stack from '../ui/Stack';
+import StatusPill from '../ui/StatusPill';
+import Text from '../ui/Text';
+import VisitRow from './VisitRow';
+
+/** The bookings that wait for this owner's answer, the most urgent first. */
+export default function PendingBookings({ query }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const now = useNow();
+  const bookings = (itemsOf(query.data) ?? []).sort((a, b) => toMs(a.answerBy) - toMs(b.answerBy));
+  if (bookings.length === 0) return null;
+
+  const timeLeft = ({ answerBy }) => format.between(now, Math.max(now, toMs(answerBy)));
+  return (
+    <Section title={t('owner.pending.title')}>
+      {bookings.map((booking) => (
+        <Card key={booking.id}>
+          <Stack row>
+            <Stack grow>
+              <Text variant="subheader">{booking.space.title}</Text>
+            </Stack>
+            <Text variant="figure">
+              {booking.rentOre ? format.money(booking.rentOre) : t('common.free')}
+            </Text>
+          </Stack>
+          <VisitRow
+            visit={{ ...booking, bookingId: booking.id }}
+            pill={
+              <StatusPill
+                tone="waiting"
+                icon="timer-sand"
+                text={t('owner.pending.timeLeft', { time: timeLeft(booking) })}
+              />
+            }
+            onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+          />
+          <AnswerButtons booking={booking} />
+        </Card>
+      ))}
+      {query.hasNextPage && (
+        <Button variant="plain" title={t('owner.pending.more')} onPress={query.fetchNextPage} />
+      )}
+    </Section>
+  );
+}
