@@ -123,7 +123,7 @@ export default function Explorer({ navigation, isFocused }) {
             {!hasMap && locateButton}
           </SearchControls>
         </View>
-        {hasMap && aim.isPanned && stop !== 'full' && (
+        {hasMap && aim.isPanned && aim.view && stop !== 'full' && (
           <View style={styles.searchHere}>
             <MapButton
               icon="refresh"

@@ -13,7 +13,6 @@ export default {
       forget: 'Clear recent searches',
       hintTitle: 'Search for where you are going',
       hint: 'We show the nearest spaces that are free for your whole stay.',
-      open: 'Search for an address',
       change: 'Search for an address. Now: {{place}}',
       clear: 'Clear the search',
       me: 'Near you',

@@ -13,7 +13,6 @@ export default {
       forget: 'Tøm siste søk',
       hintTitle: 'Søk på stedet du skal til',
       hint: 'Vi viser de nærmeste plassene som er ledige hele tiden du trenger.',
-      open: 'Søk etter adresse',
       change: 'Søk etter adresse. Nå: {{place}}',
       clear: 'Tøm søket',
       me: 'Nær deg',

@@ -4,24 +4,26 @@ import { useLatest } from '../../../hooks/useLatest';
 import { boundsAround, boundsOf, isInside } from '../../../utils/bounds';
 
 const NEIGHBOURHOOD_M = 350;
-const FRAMED_SPACES = 8;
+const FRAMED_SPACES = 6;
 const LEAST_MARGIN_M = 20;
 
 /** Bounds with room for the pins that stand on these points. */
 function frame(points, leastM) {
   const spreadM = Math.max(...points.map((point) => distanceM(point, points[0])));
-  return { bounds: boundsOf(points, Math.max(leastM, spreadM / 3)) };
+  return { bounds: boundsOf(points, Math.max(leastM, spreadM / 4)) };
 }
 
-/** The search's centre and the nearest spaces, leaving out those far beyond the very nearest. */
+/** Centred on the search, and wide enough for the nearest spaces but not for far stragglers. */
 function frameResults({ centre, spaces, misses }) {
   const nearest = [...(spaces.length ? spaces : misses)].sort((a, b) => a.distanceM - b.distanceM);
-  const reachM = Math.max(3 * NEIGHBOURHOOD_M, 2 * nearest[0]?.distanceM);
-  const framed = nearest.slice(0, FRAMED_SPACES).filter((space) => space.distanceM <= reachM);
-  return frame(
-    [centre, ...framed.map(({ location }) => location)],
-    framed.length ? 120 : NEIGHBOURHOOD_M,
-  );
+  if (nearest.length === 0) return { bounds: boundsAround(centre, NEIGHBOURHOOD_M) };
+  const reachM = Math.max(2 * NEIGHBOURHOOD_M, 1.5 * nearest[0].distanceM);
+  const points = nearest
+    .slice(0, FRAMED_SPACES)
+    .filter((space) => space.distanceM <= reachM)
+    .map(({ location }) => location);
+  const opposite = ({ lat, lon }) => ({ lat: 2 * centre.lat - lat, lon: 2 * centre.lon - lon });
+  return frame([centre, ...points, ...points.map(opposite)], NEIGHBOURHOOD_M / 3);
 }
 
 /** Aims the map at each new origin and its first results, until the user moves it themselves. */

@@ -2,7 +2,7 @@ import { distanceM } from '@naboplass/domain/geo';
 import { useMemo } from 'react';
 import Supercluster from 'supercluster';
 
-export const MOST_MARKERS = 40;
+const MOST_MARKERS = 40;
 const OPTIONS = { radius: 46, extent: 256, maxZoom: 21 };
 
 const toFeature = (space) => ({

@@ -12,7 +12,7 @@ export default function SearchBar({ place, onPress, onClear }) {
   return (
     <View style={styles.bar}>
       <Touchable
-        label={place ? t('explore.places.change', { place }) : t('explore.places.open')}
+        label={place ? t('explore.places.change', { place }) : t('explore.places.title')}
         style={styles.target}
         onPress={onPress}
       >
