@@ -95,6 +95,7 @@ testInBothLanguages(
     await press(page, t('common.back'));
     await expect(page.getByText(t('messaging.offer.notHeld'))).toHaveCount(0);
 
+    await page.clock.setSystemTime(world.product.clock.now());
     await page.goto('/');
     await expect(
       page.getByRole('tab', { name: t('common.tabs.Explore'), selected: true }),
