@@ -124,7 +124,10 @@ test('an empty search leads to a request for the same place and time', async ({
   await press(page, t('explore.when.tomorrow'), 'radio');
   await expectText(page, t('explore.results.emptyTitle'));
   await inspect(page, 'explore-empty');
-  await press(page, t('explore.requestParking'));
+  await page
+    .getByRole('button', { name: t('explore.requestParking') })
+    .last()
+    .click();
   await expect(page.getByRole('textbox').first()).toHaveValue('Storgata 12, Oslo');
   await expectText(page, /2 Feb.*08:00/);
 

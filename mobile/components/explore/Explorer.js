@@ -88,13 +88,11 @@ export default function Explorer({ navigation, isFocused }) {
   );
   const mapButtons = (
     <View style={styles.mapButtons}>
-      {results.spaces?.length !== 0 && (
-        <MapButton
-          icon="bullhorn-outline"
-          title={t('explore.requestParking')}
-          onPress={handleRequest}
-        />
-      )}
+      <MapButton
+        icon="bullhorn-outline"
+        title={t('explore.requestParking')}
+        onPress={handleRequest}
+      />
       {locateButton}
     </View>
   );

@@ -57,8 +57,8 @@ export default {
     results: {
       searching: 'Finding spaces…',
       count_zero: 'No available spaces',
-      count_one: '{{count}} available space',
-      count_other: '{{count}} available spaces',
+      count_one: '{{count}} available',
+      count_other: '{{count}} available',
       many: 'Over {{number}} spaces',
       total: 'with fee · {{hourly}}',
       order: { distance: 'Nearest', total: 'Cheapest' },
@@ -67,7 +67,6 @@ export default {
       collapse: 'Show the map',
       emptyTitle: 'Nothing free here just then',
       noneSuits: 'None of these suit you?',
-      ask: 'Ask the neighbours',
       askNeighbours: 'Say what you need, and owners nearby can send you an offer.',
       goHome: 'See spaces elsewhere',
     },

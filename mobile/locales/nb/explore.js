@@ -67,7 +67,6 @@ export default {
       collapse: 'Vis kartet',
       emptyTitle: 'Ingenting ledig her akkurat da',
       noneSuits: 'Passer ingen av disse?',
-      ask: 'Spør naboene',
       askNeighbours: 'Si hva du trenger, så kan utleiere i nærheten sende deg et tilbud.',
       goHome: 'Se plasser andre steder',
     },

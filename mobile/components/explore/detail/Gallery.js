@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: 2,
     borderRadius: radii.card,
+    overflow: 'hidden',
     backgroundColor: colors.page,
   },
 });

@@ -34,7 +34,7 @@ export default function ListNotes({ locationStatus, onLocate }) {
 
 const styles = StyleSheet.create({
   notes: { paddingTop: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: 6 },
   target: { minHeight: sizes.touch, marginTop: -spacing.field + 2, marginBottom: -spacing.field },
   text: { flex: 1 },
 });

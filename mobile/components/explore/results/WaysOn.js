@@ -26,7 +26,7 @@ export default function WaysOn({ search, results, onRequest }) {
             compact
             variant={isEmpty ? 'primary' : 'secondary'}
             icon="bullhorn-outline"
-            title={t(isEmpty ? 'explore.requestParking' : 'explore.results.ask')}
+            title={t('explore.requestParking')}
             onPress={onRequest}
           />
           {isEmpty && search.origin.location && (

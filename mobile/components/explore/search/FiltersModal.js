@@ -13,7 +13,7 @@ import Toggle from '../../ui/Toggle';
 import MarketplaceFilter from './MarketplaceFilter';
 
 const SWITCHES = ['freeOfCharge', 'hasCharger', 'instantBook'];
-const PRICE_STEPS_ORE = [1500, 2500, 4000, 6000];
+const PRICE_STEPS_ORE = [1500, 3000, 5000];
 
 export default function FiltersModal({ search, onClose }) {
   const { t } = useTranslation();

@@ -35,7 +35,7 @@ export default function SearchControls({ search, onPlacePress, children }) {
         <SearchBar
           place={place}
           onPress={onPlacePress}
-          onClear={origin.kind === 'me' ? undefined : () => search.setOrigin(NEAR_ME)}
+          onClear={['place', 'area'].includes(origin.kind) && (() => search.setOrigin(NEAR_ME))}
         />
         <View>
           <IconButton
@@ -66,7 +66,6 @@ export default function SearchControls({ search, onPlacePress, children }) {
           />
         ))}
         <Chip
-          icon="calendar-clock-outline"
           title={t('common.chooseTimes')}
           selected={!search.preset}
           onPress={() => setModal('stay')}

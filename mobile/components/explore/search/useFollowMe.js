@@ -2,7 +2,7 @@ import { distanceM } from '@naboplass/domain/geo';
 import { useEffect, useRef } from 'react';
 import { useLatest } from '../../../hooks/useLatest';
 import { useMyPosition } from '../../../hooks/useMyPosition';
-import { NEAR_ME, WALK_KM } from './useSearch';
+import { HOME, NEAR_ME, WALK_KM } from './useSearch';
 
 // A fix this close to the last one would give the same spaces.
 const SAME_SPOT_M = 100;
@@ -27,7 +27,7 @@ export function useFollowMe({ origin, setOrigin }) {
       const hasMoved = !from.location || distanceM(from.location, location) > SAME_SPOT_M;
       if (hasMoved || !isLaunch) setOrigin({ ...NEAR_ME, location, radiusKm: WALK_KM });
     } else if (reading.status === 'denied' && from.kind === 'me' && from.location) {
-      setOrigin(NEAR_ME);
+      setOrigin(HOME);
     }
     return reading;
   }
