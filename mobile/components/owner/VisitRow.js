@@ -27,7 +27,12 @@ export default function VisitRow({ visit, pill, onPress }) {
     <Container {...(opens && { onPress })} style={styles.row}>
       <Avatar name={driver ? name : '?'} size={40} />
       <Stack grow gap={2}>
-        <Text variant="bodyStrong">{name}</Text>
+        <Stack row spread>
+          <Text variant="bodyStrong" style={styles.name}>
+            {name}
+          </Text>
+          {opens && <Icon name="chevron-right" color="outline" />}
+        </Stack>
         <Text variant="caption">{format.stay(visit)}</Text>
         <Stack row wrap gap="xs">
           {pill ?? <StatusPill tone={TONES[status]} text={t(`owner.visit.statuses.${status}`)} />}
@@ -46,11 +51,11 @@ export default function VisitRow({ visit, pill, onPress }) {
           )}
         </Stack>
       </Stack>
-      {opens && <Icon name="chevron-right" color="outline" />}
     </Container>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.field },
+  row: { minHeight: sizes.touch, flexDirection: 'row', gap: spacing.field },
+  name: { flexShrink: 1 },
 });

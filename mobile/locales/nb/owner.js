@@ -246,7 +246,7 @@ export default {
       needsPayouts:
         'For å ta betalt må du ha utbetaling via Stripe. Utkastet blir tatt vare på imens.',
       instantOn: 'Sjåførene bestiller uten å vente på deg.',
-      instantOff: 'Du godtar eller avslår hver bestilling innen 24 timer.',
+      instantOff: 'Du godkjenner eller avslår hver bestilling innen 24 timer.',
       untilStart: 'Fram til start',
       hoursBefore: '{{count}} t før',
       cancellationHint: 'Avbestiller sjåføren senere enn dette, beholder du leiebeløpet.',

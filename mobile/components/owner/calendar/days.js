@@ -3,7 +3,8 @@ import { MINUTES_PER_DAY, osloClock, osloDay } from '@naboplass/domain/time';
 import { colors } from '../../../theme';
 
 export const LAYER_COLORS = {
-  open: colors.success,
+  // Washed out, so that bookings stand out against it.
+  open: `${colors.success}73`,
   held: colors.outline,
   pending: colors.waiting,
   booked: colors.brand,

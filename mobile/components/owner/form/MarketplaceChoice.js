@@ -13,7 +13,7 @@ import MarketplaceOption from './MarketplaceOption';
 
 const isMemberOf = ({ membership }) => membership?.status === 'approved';
 
-const joinsAtOnce = ({ visibility, requiresApproval, membership }) =>
+export const joinsAtOnce = ({ visibility, requiresApproval, membership }) =>
   visibility === 'open' && !requiresApproval && !membership;
 
 // The owner's own come first, and of those the private, which show the space to fewest people.

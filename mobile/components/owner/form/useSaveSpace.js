@@ -3,6 +3,7 @@ import { useJoinMarketplaceMutation } from '../../../store/marketplacesApi';
 import { useCreateSpaceMutation } from '../../../store/mySpacesApi';
 import { showDone } from '../../../utils/feedback';
 import { useSafeEdit } from '../useSafeEdit';
+import { joinsAtOnce } from './MarketplaceChoice';
 import { changedFields, pick } from './draft';
 
 /** `save(parsed)` publishes or edits, and says whether it did: an owner may back out of a clash. */
@@ -13,7 +14,7 @@ export function useSaveSpace({ spaceId, marketplace, draft: { origin, values } }
   const { edit, question } = useSafeEdit();
 
   async function save(parsed) {
-    if (marketplace && !marketplace.membership) {
+    if (marketplace && joinsAtOnce(marketplace)) {
       await join({ id: marketplace.id }).unwrap();
     }
     if (spaceId) {
