@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -5,6 +6,7 @@ import { openScreen, press, stayInDays, world } from './support/app';
 import { device } from './support/location';
 import { nativeMap } from './support/maps';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-location', () => require('./support/location'));
 
 const { hasGoogleMaps } = Constants.expoConfig.extra;
@@ -16,7 +18,10 @@ async function driverBesideSpace(fields, vehicle) {
   const location = { lat: 64 + places / 2, lon: Platform.OS === 'ios' ? 12 : 14 };
   device.position = location;
   const space = await world.space(await world.owner(), { title: 'Naustet', location, ...fields });
-  return { space, driver: await world.driver('Dina', vehicle) };
+  const driver = await world.driver('Dina', vehicle);
+  // Late answers to the last test's app may have saved its driver's vehicles and search again.
+  await AsyncStorage.clear();
+  return { space, driver };
 }
 
 beforeEach(() => Object.assign(hasGoogleMaps, { ios: true, android: true }));
@@ -47,7 +52,9 @@ test('the map goes to the driver, and a pin and its card lead to the booking sum
 });
 
 test('denied location is said, and the address search opens', async () => {
-  await openScreen(await world.driver(), 'Explore');
+  const { driver } = await driverBesideSpace();
+  device.position = null;
+  await openScreen(driver, 'Explore');
   await screen.findByText('Allow location to see spaces near you');
   await press('Where will you park?');
   fireEvent.changeText(await screen.findByLabelText('Address or place'), 'qqqzzz');
