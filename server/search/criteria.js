@@ -19,21 +19,32 @@ function weekMinutesOf(interval) {
   return ranges;
 }
 
-const liesIn = (joined, { start, end }) =>
-  joined.some((interval) => interval.start <= start && end <= interval.end);
-
-function isOpen({ week, periods }, { stay, stayMinutes }) {
-  if (stayMinutes.every((range) => liesIn(week, range))) return true;
-  if (!periods.some((period) => overlaps(period, stay))) return false;
-  if (liesIn(periods, stay)) return true;
-  const rest = subtract([stay], periods).flatMap(weekMinutesOf);
-  return rest.every((range) => liesIn(week, range));
+function liesIn(joined, range) {
+  for (let i = 0; i < joined.length; i += 1) {
+    if (joined[i].end >= range.end) return joined[i].start <= range.start;
+  }
+  return false;
 }
+
+function allLieIn(joined, ranges) {
+  for (let i = 0; i < ranges.length; i += 1) if (!liesIn(joined, ranges[i])) return false;
+  return true;
+}
+
+function periodsFillIn(week, periods, stay) {
+  if (!periods.some((period) => overlaps(period, stay))) return false;
+  return liesIn(periods, stay) || allLieIn(week, subtract([stay], periods).flatMap(weekMinutesOf));
+}
+
+const isOpen = (offer, { stay, stayMinutes }) =>
+  allLieIn(offer.week, stayMinutes) ||
+  (offer.periods.length > 0 && periodsFillIn(offer.week, offer.periods, stay));
 
 export const standsAgainst = (hold, { viewer, now }) =>
   hold.heldUntil > now && hold.driverId !== viewer.id;
 
 const isHeld = ({ holds }, criteria) =>
+  holds.length > 0 &&
   holds.some((hold) => overlaps(hold, criteria.stay) && standsAgainst(hold, criteria));
 
 /** The filters that a search sets, as `{name, passes}`. */
@@ -73,7 +84,7 @@ export const amountsOf = (offer, { hours }) => priceHours(offer, hours);
 export const suits = (offer, { filters, lengthCm, heightCm }) =>
   offer.maxLengthCm >= lengthCm &&
   offer.maxHeightCm >= heightCm &&
-  filters.every(({ passes }) => passes(offer));
+  (filters.length === 0 || filters.every(({ passes }) => passes(offer)));
 
 const allowsStay = (offer, criteria) =>
   (offer.instantBook || !criteria.needsInstantBook) &&

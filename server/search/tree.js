@@ -4,7 +4,7 @@ import { bestOf } from './listing.js';
 import { boxAround, cornersOf } from './sphere.js';
 import { tableOf } from './table.js';
 
-const LEAF_SIZE = 48;
+const LEAF_SIZE = 96;
 
 function divide(listings, { axis, at }) {
   const sides = [[], []];

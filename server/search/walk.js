@@ -5,11 +5,14 @@ const precedes = (cost, gap, seq, other) =>
   cost !== other.cost ? cost < other.cost : gap !== other.gap ? gap < other.gap : seq < other.seq;
 
 function insertInOrder(hits, hit) {
-  let place = hits.length;
-  for (; place > 0 && precedes(hit.cost, hit.gap, hit.seq, hits[place - 1]); place -= 1) {
-    hits[place] = hits[place - 1];
+  let [low, high] = [0, hits.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (precedes(hit.cost, hit.gap, hit.seq, hits[middle])) high = middle;
+    else low = middle + 1;
   }
-  hits[place] = hit;
+  for (let i = hits.length; i > low; i -= 1) hits[i] = hits[i - 1];
+  hits[low] = hit;
 }
 
 /**
@@ -20,7 +23,6 @@ function insertInOrder(hits, hit) {
  */
 export function walk(trees, { origin, reach, limit, after, costOf, mayTake, takes }) {
   const hits = [];
-  const cost = costOf ?? (() => 0);
   let bar = { cost: Infinity, gap: Infinity, seq: Infinity };
 
   function scan(table) {
@@ -29,7 +31,7 @@ export function walk(trees, { origin, reach, limit, after, costOf, mayTake, take
       row.moveTo(index);
       const gap = gapBetween(origin, row);
       if (gap > reach) continue;
-      const price = cost(row);
+      const price = costOf ? costOf(row) : 0;
       const { seq } = row;
       if (!precedes(price, gap, seq, bar)) continue;
       if (after && precedes(price, gap, seq - 1, after)) continue;
@@ -41,7 +43,7 @@ export function walk(trees, { origin, reach, limit, after, costOf, mayTake, take
   }
 
   const prospectOf = (node) => ({
-    cost: cost(node.best),
+    cost: costOf ? costOf(node.best) : 0,
     gap: leastGap(origin, node.box),
     seq: 0,
     node,

@@ -11,7 +11,7 @@ create index on search_changes (xact);
 
 -- For reading the catalogue.
 create index on spaces (seq);
-create index on slots (space_id);
+create index on slots (space_id) include (during, held_until, driver_id);
 
 -- The arguments name the row's columns that hold a space, an owner and a marketplace.
 create function log_search_change() returns trigger
