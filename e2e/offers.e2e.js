@@ -95,17 +95,20 @@ testInBothLanguages(
     await press(page, t('common.back'));
     await expect(page.getByText(t('messaging.offer.notHeld'))).toHaveCount(0);
 
-    await page.clock.setSystemTime(world.product.clock.now());
-    await page.goto('/');
+    const phone = page.context();
+    await page.close();
+    await phone.clock.setSystemTime(world.product.clock.now());
+    const relaunched = await phone.newPage();
+    await relaunched.goto('/');
     await expect(
-      page.getByRole('tab', { name: t('common.tabs.Explore'), selected: true }),
+      relaunched.getByRole('tab', { name: t('common.tabs.Explore'), selected: true }),
     ).toBeVisible();
     await press(
-      page,
+      relaunched,
       t('common.tabWithBadge', { title: t('common.tabs.Bookings'), count: 1 }),
       'tab',
     );
-    await expectText(page, t('messaging.offer.waiting'));
-    await inspect(page, 'waiting-offer');
+    await expectText(relaunched, t('messaging.offer.waiting'));
+    await inspect(relaunched, 'waiting-offer');
   },
 );

@@ -10,7 +10,6 @@ import { launch, openScreen, press, stayInDays, world } from './support/app';
 import { device } from './support/notifications';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-maps', () => require('./support/maps'));
 jest.mock('../platform/signIn', () => ({ signIn: jest.fn(), finishSignIn: async () => null }));
 
 beforeEach(device.reset);
