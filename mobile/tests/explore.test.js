@@ -1,7 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import { Carousel } from 'react-native-reanimated-carousel';
+import { Provider } from 'react-redux';
+import Gallery from '../components/explore/detail/Gallery';
+import { createStore } from '../store';
 import { openScreen, press, stayInDays, world } from './support/app';
 import { device } from './support/location';
 import { nativeMap } from './support/maps';
@@ -86,4 +90,14 @@ test('Book is disabled with the reason when the vehicle is too high', async () =
   await openScreen(driver, 'SpaceDetail', { spaceId: space.id, ...stayInDays(2) });
   await screen.findByText('Your vehicle is 210 cm high. The space takes at most 200 cm.');
   expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+});
+
+test('the gallery counts its photos as they turn', async () => {
+  render(
+    <Provider store={createStore()}>
+      <Gallery photos={['/one', '/two', '/three']} />
+    </Provider>,
+  );
+  fireEvent(screen.UNSAFE_getByType(Carousel), 'snapToItem', 1);
+  expect(screen.getByText('2 / 3', { includeHiddenElements: true })).toBeOnTheScreen();
 });

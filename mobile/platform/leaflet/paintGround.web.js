@@ -65,7 +65,7 @@ function paintBlocks({ pen, metre }, path) {
 function paintSettlements({ pen, metre, at }, places) {
   for (const { kind, location } of places) {
     const { x, y } = at(location);
-    const radius = Math.max(26, SETTLEMENT_M[kind] * metre);
+    const radius = Math.max(40, SETTLEMENT_M[kind] * metre);
     const patch = pen.createRadialGradient(x, y, radius / 3, x, y, radius);
     patch.addColorStop(0, thinned(colors.pinRim, 0.55));
     patch.addColorStop(1, thinned(colors.pinRim, 0));

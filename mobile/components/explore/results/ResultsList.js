@@ -4,10 +4,10 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useLatest } from '../../../hooks/useLatest';
 import { useRefresh } from '../../../hooks/useRefresh';
 import { spacing } from '../../../theme';
-import QueryStatus from '../../ui/QueryStatus';
 import Section from '../../ui/Section';
 import SpaceCard from '../SpaceCard';
 import NearMissCard from './NearMissCard';
+import SearchStatus from './SearchStatus';
 
 const MOSTLY_IN_VIEW = { itemVisiblePercentThreshold: 60 };
 
@@ -63,7 +63,11 @@ export default function ResultsList(props) {
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
       ListHeaderComponent={header}
       ListFooterComponent={
-        spaces && !query.isFetchingNextPage ? footer : <QueryStatus query={query} />
+        spaces && !query.isError && !query.isFetchingNextPage ? (
+          footer
+        ) : (
+          <SearchStatus query={query} />
+        )
       }
     />
   );
