@@ -19,6 +19,11 @@ import {
 } from './support/owner.js';
 
 const FINISH_SET_UP = { nb: 'Fullfør oppsettet', en: 'Finish set-up' };
+const AT_CENTRE = {
+  geolocation: { latitude: OSLO_CENTRE.lat, longitude: OSLO_CENTRE.lon },
+  permissions: ['geolocation'],
+};
+
 const photo = (page, t, number) =>
   page.getByRole('img', { name: t('owner.photos.numbered', { number }) });
 
@@ -153,11 +158,7 @@ test('a free space is listed in ten taps, and another user then finds it', async
   await expectText(page, t('owner.state.now.free'));
   expect(await page.evaluate(() => window.taps)).toBe(10);
 
-  const atCentre = { latitude: OSLO_CENTRE.lat, longitude: OSLO_CENTRE.lon };
-  const explore = await open(await world.driver(), '/', {
-    geolocation: atCentre,
-    permissions: ['geolocation'],
-  });
+  const explore = await open(await world.driver(), '/', AT_CENTRE);
   await expectText(explore, 'Ledig i bakgården');
 });
 
@@ -244,4 +245,29 @@ test('a refused photo says why, a failed one is retried, and the draft outlives 
   await expectText(page, t('owner.saved'));
   const { title, photos } = await onlySpaceOf(owner);
   expect([title, photos.length]).toEqual(['Nytt navn', 1]);
+});
+
+test('the owner’s position gives the address, and the pin is nudged from there', async ({
+  world,
+  open,
+  t,
+}) => {
+  await neighbourhood(world);
+  const owner = await world.user();
+  const page = await open(owner, '/space-form', AT_CENTRE);
+  await press(page, t('common.continue'));
+  await expectText(page, t('reasons.no_place'));
+  await press(page, t('owner.place.here'));
+  await expect(field(page, t, 'address')).toHaveValue('Storgata 12, Oslo');
+  await expect(page.getByRole('radio', { name: 'Sentrum', checked: true })).toBeVisible();
+
+  const map = page.getByLabel(t('explore.map.placePin'));
+  const { x, y } = await map.boundingBox();
+  const moved = page.waitForRequest(/marketplaces\?lat=59\.91[4-9]/);
+  await page.mouse.move(x + 100, y + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y + 100, { steps: 20 });
+  await page.mouse.up();
+  await moved;
+  await expect(field(page, t, 'address')).toHaveValue('Storgata 12, Oslo');
 });

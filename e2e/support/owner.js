@@ -1,13 +1,10 @@
 import { OSLO_CENTRE } from '../../domain/geo.js';
 import { expect, press } from './fixtures.js';
 
-const MONTHS = {
-  nb: { 2: '. februar', 3: '. mars', 7: '. juli' },
-  en: { 2: ' February', 3: ' March', 7: ' July' },
-};
+const FEBRUARY = { nb: '. februar', en: ' February' };
 
-/** A day of 2027 as the calendars name it. */
-export const dayName = (language, day, month = 2) => `${day}${MONTHS[language][month]} 2027`;
+/** A day of February 2027 as the calendars name it. */
+export const dayName = (language, day) => `${day}${FEBRUARY[language]} 2027`;
 
 export const calendarDay = (page, name) =>
   page.getByRole('button', { name: new RegExp(`^${name},`) });

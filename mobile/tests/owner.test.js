@@ -3,7 +3,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { openScreen, press, stayInDays, world } from './support/app';
 
-jest.mock('react-native-maps', () => require('./support/maps'));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
 test('My spaces puts a waiting booking first, and shows its plate once accepted', async () => {

@@ -13,8 +13,14 @@ const CARDS = {
     select s.id, s.seq, s.owner_id, s.marketplace_id, s.title, s.address, s.lat, s.lon,
       s.max_length_cm, s.max_height_cm, s.has_charger, s.price_ore_per_hour, s.instant_book,
       s.cancellation_hours, s.photo_ids, s.active, s.windows, s.open_periods, s.blocked_dates,
-      state.hidden_reason, m.name as marketplace_name, taken.*, ahead.*, next.*,
-      coalesce(earned.ore, 0) as month_earnings_ore
+      state.hidden_reason, m.name as marketplace_name, ahead.*, next.*,
+      coalesce(earned.ore, 0) as month_earnings_ore,
+      case when next.start <= $4 then (
+        select upper(run) from unnest((
+          select range_agg(during) from slots_against($1, $4)
+          where space_id = s.id and during && tstzrange($4, null)
+        )) run limit 1
+      ) end as taken_until
     from (
       select * from spaces
       where owner_id = $1 and seq < $2 and removed_by is distinct from 'owner'
@@ -26,15 +32,6 @@ const CARDS = {
       select space_id, sum(amount_ore) as ore from earnings_between($1, $5, $6, $4)
       where state <> 'refunded' group by space_id
     ) earned on earned.space_id = s.id
-    left join lateral (
-      select (
-        select upper(run) from unnest((
-          select range_agg(during) from slots_against($1, $4)
-          where space_id = s.id and during && tstzrange($4, null)
-        )) run limit 1
-      ) as taken_until
-      from slots_against($1, $4) where space_id = s.id and during @> $4::timestamptz
-    ) taken on true
     cross join lateral (
       select count(*) as upcoming_count from bookings
       where space_id = s.id and end_at > $4 and status in ('pending', 'confirmed', 'active')

@@ -91,7 +91,7 @@ export default function DayHoursModal({ windows, weekday, onSave, onClose }) {
         <Chip icon="hours-24" title={t('owner.hours.allDay')} onPress={() => setHours([ALL_DAY])} />
       </Stack>
       <Field label={t('owner.hours.copyTo')}>
-        <Stack row wrap gap={2}>
+        <Stack row wrap gap="xs">
           {WEEKDAYS_FROM_MONDAY.filter((day) => day !== weekday).map((day) => (
             <Chip
               key={day}
