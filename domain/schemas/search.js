@@ -2,9 +2,8 @@ import { MAX_PRICE_ORE } from '../price.js';
 import { heightCm, lengthCm } from './account.js';
 import { decimal, flag, id, instant, integer, oneOf, point, record } from './fields.js';
 
-export const DEFAULT_RADIUS_KM = 10;
+const DEFAULT_RADIUS_KM = 10;
 export const MAX_RADIUS_KM = 50;
-export const SEARCH_ORDERS = ['distance', 'total'];
 
 const { lat, lon } = point().fields;
 
@@ -22,5 +21,5 @@ export const searchSchema = record({
   instantBook: flag(),
   maxPriceOrePerHour: integer(0, MAX_PRICE_ORE),
   marketplaceId: id(),
-  order: oneOf(SEARCH_ORDERS).default('distance'),
+  order: oneOf(['distance', 'total']).default('distance'),
 });

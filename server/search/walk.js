@@ -16,8 +16,8 @@ function insertInOrder(hits, hit) {
 }
 
 /**
- * The first `limit` listings that `takes` accepts within `reach` of `origin`, as hits
- * `{cost, gap, seq, listing}` in that order of keys, past the key `after`. It tries the more
+ * The first `limit` rows that `takes` accepts within `reach` of `origin`, as hits
+ * `{cost, gap, seq, row}` in that order of keys, past the key `after`. It tries the more
  * promising side of each branch first, and leaves a node whose `best` fails `mayTake` or cannot
  * beat the last hit. Without `costOf`, every cost is 0 and the order is by distance alone.
  */
@@ -34,7 +34,7 @@ export function walk(trees, { origin, reach, limit, after, costOf, mayTake, take
       const price = costOf ? costOf(row) : 0;
       const { seq } = row;
       if (!precedes(price, gap, seq, bar)) continue;
-      if (after && precedes(price, gap, seq - 1, after)) continue;
+      if (after && !precedes(after.cost, after.gap, after.seq, { cost: price, gap, seq })) continue;
       if (!takes(row)) continue;
       if (hits.length === limit) hits.pop();
       insertInOrder(hits, { cost: price, gap, seq, row: new Row(table, index) });
