@@ -8,6 +8,7 @@ const DECISIONS = { pending: ['approved', 'rejected'], approved: ['removed'] };
 export const canDecide = (from, to) => from === to || Boolean(DECISIONS[from]?.includes(to));
 
 export const isMember = (membership) => membership?.status === 'approved';
+export const isOutside = (membership) => !['approved', 'pending'].includes(membership?.status);
 export const isAdmin = (membership) => isMember(membership) && membership.role === 'admin';
 
 /** When someone who was rejected or removed may apply again; null for everyone else. */

@@ -33,7 +33,7 @@ async function allNames(user, query) {
 
 test('a private marketplace shows its name and area alone until an admin approves', async () => {
   const { admin, resident, path, seat } = await community();
-  const outside = ['id', 'name', 'areaCentre', 'radiusKm', 'visibility', 'membership'];
+  const outside = ['id', 'name', 'areaCentre', 'areaName', 'radiusKm', 'visibility', 'membership'];
   assert.deepEqual(Object.keys(await resident.get(path)), outside);
 
   const request = await resident.post(`${path}/join`, { note: ' H0203 ' });
@@ -68,6 +68,7 @@ test('joining waits for an admin only where approval is required', async () => {
 test('the list is nearest first, or by name, and is filtered and paged', async () => {
   const [founder, neighbour] = [await world.user(), await world.user()];
   const here = { lat: 69.65, lon: 18.96 };
+  await world.product.features.gazetteer.ensureTowns();
   const start = (name, north, radiusKm) =>
     world.marketplace(founder, { name, radiusKm, areaCentre: { ...here, lat: here.lat + north } });
   await start('Tromsø Åsen', 0.02, 3);
@@ -90,6 +91,7 @@ test('the list is nearest first, or by name, and is filtered and paged', async (
   assert.equal((await allNames(founder, { scope: 'admin' })).length, 3);
 
   const [first] = (await neighbour.get('/api/marketplaces', here)).items;
+  assert.equal(first.areaName, 'Tromsø');
   assert.equal(first.distanceM, Math.round(distanceM(here, near.areaCentre)));
   await assertRefused(neighbour.send('GET', '/api/marketplaces?lat=60'), 400, 'invalid', {
     lon: 'required',

@@ -28,6 +28,7 @@ export function presentMarketplace(row) {
     id: row.id,
     name: row.name,
     areaCentre: { lat: row.lat, lon: row.lon },
+    areaName: row.areaName,
     radiusKm: row.radiusKm,
     visibility: row.visibility,
     membership,

@@ -14,7 +14,8 @@ export const ERASURE = [
   'delete from authorization_codes where user_id = $1',
   'delete from password_resets where user_id = $1',
   'delete from blocks where blocker_id = $1 or blocked_id = $1',
-  `update marketplaces set name = ${ERASED}, lat = 0, lon = 0 where created_by = $1 and closed`,
+  `update marketplaces set name = ${ERASED}, lat = 0, lon = 0, area_name = null
+   where created_by = $1 and closed`,
   `update spaces set title = ${ERASED}, address = '', lat = 0, lon = 0, rules = '', access_note = '',
      windows = '[]', open_periods = '[]', blocked_dates = '{}', photo_ids = '{}',
      active = false, removed_by = 'owner', version = version + 1

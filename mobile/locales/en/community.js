@@ -4,6 +4,7 @@ export default {
     list: {
       title: 'Marketplaces',
       search: 'Search by name',
+      example: 'A housing company, building or street',
       emptyTitle: 'No marketplaces found',
       emptyMessage: 'Try another name, or start one for your building or street.',
     },
@@ -15,7 +16,6 @@ export default {
       },
       away: '{{distance}} away',
       radius: '{{distance}} radius',
-      around: 'Around {{place}}',
       members_one: '{{count}} member',
       members_other: '{{count}} members',
       invite: 'Share invite link',

@@ -4,6 +4,7 @@ export default {
     list: {
       title: 'Markedsplasser',
       search: 'Søk på navn',
+      example: 'Borettslag, sameie eller gate',
       emptyTitle: 'Fant ingen markedsplasser',
       emptyMessage: 'Prøv et annet navn, eller start en for borettslaget eller gata di.',
     },
@@ -15,7 +16,6 @@ export default {
       },
       away: '{{distance}} unna',
       radius: '{{distance}} radius',
-      around: 'Rundt {{place}}',
       members_one: '{{count}} medlem',
       members_other: '{{count}} medlemmer',
       invite: 'Del invitasjonslenke',

@@ -10,6 +10,7 @@ create table marketplaces (
   folded_name text collate "C" generated always as (fold_marketplace_name(name)) stored,
   lat double precision not null,
   lon double precision not null,
+  area_name text,
   radius_km double precision not null check (radius_km > 0),
   visibility text not null check (visibility in ('open', 'private')),
   requires_approval boolean not null,

@@ -8,7 +8,7 @@ import Button from '../../ui/Button';
 import JoinModal from './JoinModal';
 
 /** Joins at once where that is known to need no approval, and otherwise asks for a note. */
-export default function JoinButton({ marketplace }) {
+export default function JoinButton({ marketplace, ...look }) {
   const { t } = useTranslation();
   const now = useNow();
   const [isAsking, setIsAsking] = useState(false);
@@ -20,6 +20,7 @@ export default function JoinButton({ marketplace }) {
   return (
     <>
       <Button
+        {...look}
         title={t(isInstant ? 'community.membership.join' : 'community.membership.request')}
         writes
         busy={joinNow.busy}

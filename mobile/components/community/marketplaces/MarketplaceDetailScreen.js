@@ -1,4 +1,4 @@
-import { isMember } from '@naboplass/domain/membership';
+import { isMember, isOutside } from '@naboplass/domain/membership';
 import { useTranslation } from 'react-i18next';
 import {
   useMarketplaceQuery,
@@ -23,11 +23,10 @@ export default function MarketplaceDetailScreen({ navigation, route }) {
   const showsSpaces = marketplace?.visibility === 'open' || isMember(membership);
   const spaces = useMarketplaceSpacesInfiniteQuery(marketplaceId, { skip: !showsSpaces });
 
-  const canJoin = marketplace && !isMember(membership) && membership?.status !== 'pending';
   const frame = {
     title: t('community.marketplace.title'),
     onRefresh: query.refetch,
-    footer: canJoin && <JoinButton marketplace={marketplace} />,
+    footer: marketplace && isOutside(membership) && <JoinButton marketplace={marketplace} />,
   };
 
   if (!showsSpaces) {

@@ -11,8 +11,9 @@ const ICONS = { open: 'earth', private: 'lock-outline' };
 export default function MarketplaceSummary({ marketplace }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, visibility, membership, memberCount, distanceM, radiusKm } = marketplace;
+  const { name, areaName, visibility, membership, memberCount, distanceM, radiusKm } = marketplace;
   const facts = [
+    areaName,
     distanceM !== undefined &&
       t('community.marketplace.away', { distance: format.distance(distanceM) }),
     t('community.marketplace.radius', { distance: format.distance(radiusKm * 1000) }),

@@ -21,6 +21,7 @@ export default function MarketplacesScreen({ navigation }) {
       top={
         <TextField
           label={t('community.list.search')}
+          placeholder={t('community.list.example')}
           value={name}
           maxLength={80}
           inputMode="search"
