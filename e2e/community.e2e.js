@@ -177,3 +177,40 @@ testInBothLanguages(
     expect((await user.send('GET', '/api/me')).status).toBe(401);
   },
 );
+
+testInBothLanguages(
+  'a board starts a marketplace, and opens it later',
+  async ({ world, open, t }) => {
+    await world.product.features.gazetteer.ensureTowns();
+    const admin = await world.user();
+    const page = await open(admin, '/admin');
+    await press(page, t('community.form.start'));
+    await page.getByLabel(t('community.form.name'), { exact: true }).fill(NAME);
+    await press(page, t('community.form.create'));
+    await expectText(page, t('reasons.choose_centre'));
+    await page.getByLabel(t('community.form.centre')).fill('Tromsø');
+    await page
+      .getByRole('button', { name: /^Tromsø/ })
+      .first()
+      .click();
+    await page.getByLabel(t('community.form.radius')).fill('1,5');
+    await inspect(page, 'marketplace-form');
+    await press(page, t('community.form.create'));
+    await press(page, t('community.admin.entry'));
+
+    await press(page, t('community.admin.settings'));
+    await press(page, t('community.marketplace.visibility.open'), 'radio');
+    await expectText(page, t('community.form.opening'));
+    await press(page, t('common.back'));
+    await confirm(page, t('common.cancel'));
+    await press(page, t('common.save'));
+    await expectText(page, t('community.admin.find'));
+    const [saved] = (await admin.get('/api/marketplaces')).items;
+    expect(saved).toMatchObject({
+      name: NAME,
+      areaName: 'Tromsø',
+      radiusKm: 1.5,
+      visibility: 'open',
+    });
+  },
+);

@@ -1,6 +1,7 @@
 import AdminListScreen from './admin/AdminListScreen';
 import AdminOverviewScreen from './admin/AdminOverviewScreen';
 import MarketplaceDetailScreen from './marketplaces/MarketplaceDetailScreen';
+import MarketplaceFormScreen from './marketplaces/MarketplaceFormScreen';
 import MarketplacesScreen from './marketplaces/MarketplacesScreen';
 import AboutScreen from './profile/AboutScreen';
 import BlockedUsersScreen from './profile/BlockedUsersScreen';
@@ -16,6 +17,7 @@ export default [
     path: 'marketplaces/:marketplaceId',
     component: MarketplaceDetailScreen,
   },
+  { name: 'MarketplaceForm', path: 'marketplace-form', component: MarketplaceFormScreen },
   { name: 'AdminOverview', path: 'admin', component: AdminOverviewScreen },
   { name: 'AdminList', path: 'admin/:marketplaceId/:section', component: AdminListScreen },
 ];

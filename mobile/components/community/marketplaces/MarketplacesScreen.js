@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useMyPosition } from '../../../hooks/useMyPosition';
 import { useMarketplacesInfiniteQuery } from '../../../store/marketplacesApi';
 import { colors } from '../../../theme';
 import Button from '../../ui/Button';
@@ -12,7 +13,8 @@ import MarketplaceCard from './MarketplaceCard';
 export default function MarketplacesScreen({ navigation }) {
   const { t } = useTranslation();
   const [name, setName] = useState('');
-  const query = useMarketplacesInfiniteQuery({ q: name.trim() });
+  const { position } = useMyPosition();
+  const query = useMarketplacesInfiniteQuery({ q: name.trim(), ...position });
 
   return (
     <ListScreen

@@ -1,0 +1,100 @@
+import { marketplaceSchema } from '@naboplass/domain/schemas/marketplace';
+import { useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/useFormat';
+import { useSchemaForm } from '../../../hooks/useSchemaForm';
+import { useSaveMarketplaceMutation } from '../../../store/marketplacesApi';
+import { showDone } from '../../../utils/feedback';
+import Button from '../../ui/Button';
+import ChipGroup from '../../ui/ChipGroup';
+import ErrorNotice from '../../ui/ErrorNotice';
+import Field from '../../ui/Field';
+import FormField from '../../ui/FormField';
+import Notice from '../../ui/Notice';
+import Screen from '../../ui/Screen';
+import Text from '../../ui/Text';
+import Toggle from '../../ui/Toggle';
+import AreaFields from './AreaFields';
+import DiscardGuard from './DiscardGuard';
+
+const BLANK = {
+  name: '',
+  areaCentre: null,
+  radiusKm: 0.5,
+  visibility: 'private',
+  requiresApproval: true,
+};
+
+export default function MarketplaceForm({ marketplace }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const [saveMarketplace, { isLoading, isSuccess }] = useSaveMarketplaceMutation();
+  const form = useSchemaForm(marketplaceSchema, marketplace ?? BLANK, async (values) => {
+    const { id } = await saveMarketplace({ ...values, id: marketplace?.id }).unwrap();
+    showDone(t('community.saved'));
+    if (marketplace) navigation.popTo('AdminOverview');
+    else navigation.replace('MarketplaceDetail', { marketplaceId: id });
+  });
+  const { visibility, requiresApproval } = useWatch({ control: form.control });
+  const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
+
+  function handleVisibilityChange(value) {
+    set('visibility', value);
+    if (value !== visibility) set('requiresApproval', value === 'private');
+  }
+
+  return (
+    <Screen
+      title={t(marketplace ? 'community.admin.settings' : 'community.form.title')}
+      background="page"
+      footer={
+        <Button
+          title={t(marketplace ? 'common.save' : 'community.form.create')}
+          writes
+          busy={form.busy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <FormField
+        form={form}
+        name="name"
+        label={t('community.form.name')}
+        hint={t('community.form.nameHint')}
+      />
+      <AreaFields form={form} />
+      <Field
+        label={t('community.form.visibility')}
+        hint={t(`community.form.visibilityHint.${visibility}`)}
+      >
+        <ChipGroup
+          label={t('community.form.visibility')}
+          options={['private', 'open'].map((value) => ({
+            value,
+            label: t(`community.marketplace.visibility.${value}`),
+          }))}
+          value={visibility}
+          onChange={handleVisibilityChange}
+        />
+      </Field>
+      {marketplace?.visibility === 'private' && visibility === 'open' && (
+        <Notice tone="waiting" text={t('community.form.opening')} />
+      )}
+      <Toggle
+        label={t('community.form.approval')}
+        hint={t(requiresApproval ? 'community.form.approvalOn' : 'community.form.approvalOff')}
+        value={requiresApproval}
+        onChange={(value) => set('requiresApproval', value)}
+      />
+      {marketplace && (
+        <Text variant="caption">
+          {t('community.form.fee', { percent: format.decimal(marketplace.platformFeePct) })}
+        </Text>
+      )}
+      <ErrorNotice error={form.submitError} />
+      <DiscardGuard when={form.formState.isDirty && !isLoading && !isSuccess} />
+    </Screen>
+  );
+}
