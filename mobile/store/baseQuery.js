@@ -47,8 +47,8 @@ export async function baseQuery(args, queryApi, extraOptions) {
   }
 
   settle();
-  noteServerTime(meta.response.headers.get('Date'));
-  dispatch(serverAnswered(now()));
+  const skewMs = noteServerTime(meta.response.headers.get('Date'));
+  dispatch(serverAnswered({ updatedAt: now(), skewMs }));
   if (!error) return { data };
   if (error.status === 401 && token && token === selectToken(getState())) dispatch(sessionEnded());
   return { error: error.data?.error ?? { code: error.status === 413 ? 'too_large' : 'internal' } };

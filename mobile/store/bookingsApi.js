@@ -10,7 +10,7 @@ export const bookingsApi = api.injectEndpoints({
     openCheckout: build.mutation({
       query: (body) => post('/api/checkouts', body),
       invalidatesTags: (checkout, error) =>
-        error ? ['Space', 'Request'] : ['Booking', 'Checkout'],
+        error ? ['Quote', 'Space', 'Request'] : ['Booking', 'Checkout'],
     }),
     checkout: build.query({ query: (id) => `/api/checkouts/${id}`, providesTags: ['Checkout'] }),
     heldCheckouts: build.query({

@@ -3,12 +3,9 @@ import { createSlice } from '@reduxjs/toolkit';
 export const connectionSlice = createSlice({
   name: 'connection',
   // `trouble` is `offline`, or `server` after a 5xx or a timeout.
-  initialState: { trouble: null, socketDown: false, updatedAt: null },
+  initialState: { trouble: null, socketDown: false, updatedAt: null, skewMs: 0 },
   reducers: {
-    serverAnswered(connection, { payload: at }) {
-      connection.trouble = null;
-      connection.updatedAt = at;
-    },
+    serverAnswered: (connection, { payload }) => ({ ...connection, ...payload, trouble: null }),
     requestFailed(connection, { payload: trouble }) {
       connection.trouble = trouble;
     },

@@ -4,6 +4,7 @@ import { Image } from 'expo-image';
 import { persistReducer, persistStore } from 'redux-persist';
 import { forgetLink } from '../platform/launchLink';
 import { forgetToken } from '../platform/tokenStore';
+import { restoreSkew } from '../utils/serverClock';
 import { api } from './api';
 import { connectionSlice } from './connectionSlice';
 import { languageSlice } from './languageSlice';
@@ -58,5 +59,9 @@ export function createStore() {
 
 /** Loads what was saved and keeps saving, until the function that it gives is called. */
 export function startPersisting(store) {
-  return persistStore(store, null, () => store.dispatch(restoreSession())).pause;
+  const persistor = persistStore(store, null, () => {
+    restoreSkew(store.getState().connection.skewMs);
+    store.dispatch(restoreSession());
+  });
+  return persistor.pause;
 }

@@ -21,7 +21,9 @@ function saveAnswers({ queries }) {
 
 export const offlineTransforms = [
   createTransform(saveAnswers, null, { whitelist: ['api'] }),
-  createTransform(({ updatedAt }) => ({ updatedAt }), null, { whitelist: ['connection'] }),
+  createTransform(({ updatedAt, skewMs }) => ({ updatedAt, skewMs }), null, {
+    whitelist: ['connection'],
+  }),
 ];
 
 /** RTK Query drops an answer that nobody shows when it goes stale. One kept offline must stay. */

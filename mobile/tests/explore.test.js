@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -10,7 +9,6 @@ import { openScreen, press, stayInDays, world } from './support/app';
 import { device } from './support/location';
 import { nativeMap } from './support/maps';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-location', () => require('./support/location'));
 
 const { hasGoogleMaps } = Constants.expoConfig.extra;
@@ -23,8 +21,6 @@ async function driverBesideSpace(fields, vehicle) {
   device.position = location;
   const space = await world.space(await world.owner(), { title: 'Naustet', location, ...fields });
   const driver = await world.driver('Dina', vehicle);
-  // Late answers to the last test's app may have saved its driver's vehicles and search again.
-  await AsyncStorage.clear();
   return { space, driver };
 }
 

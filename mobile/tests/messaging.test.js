@@ -9,7 +9,6 @@ import { socket } from '../utils/socket';
 import { launch, openScreen, press, stayInDays, world } from './support/app';
 import { device } from './support/notifications';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('../platform/signIn', () => ({ signIn: jest.fn(), finishSignIn: async () => null }));
 
 beforeEach(device.reset);
@@ -25,8 +24,6 @@ async function scene() {
 }
 
 async function openLive(...args) {
-  // The last test's store can have had a write under way when its storage was cleared.
-  await AsyncStorage.clear();
   const app = await openScreen(...args);
   await waitFor(() => expect(socket.connected).toBe(true));
   return app;

@@ -2,9 +2,15 @@
 const TOLERANCE_MS = 15_000;
 let skewMs = 0;
 
+export const now = () => Date.now() + skewMs;
+
+/** Takes the `Date` header of an answer, and gives how far ahead of the device the server is. */
 export function noteServerTime(dateHeader) {
   const difference = Date.parse(dateHeader) - Date.now();
   if (!Number.isNaN(difference)) skewMs = Math.abs(difference) > TOLERANCE_MS ? difference : 0;
+  return skewMs;
 }
 
-export const now = () => Date.now() + skewMs;
+export function restoreSkew(savedMs) {
+  skewMs = savedMs;
+}

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, spacing, type } from '../../theme';
+import { colors, radii, sizes, type } from '../../theme';
 
 export default function FlashMessages() {
   const { top } = useSafeAreaInsets();
@@ -19,6 +19,7 @@ export default function FlashMessages() {
 }
 
 const styles = StyleSheet.create({
-  message: { marginTop: spacing.sm, borderRadius: radii.card },
+  // Below the header, so that Back stays within reach.
+  message: { marginTop: sizes.header, minHeight: 0, borderRadius: radii.card },
   title: { ...type.bodyStrong, color: colors.onBrand },
 });

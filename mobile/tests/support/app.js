@@ -1,8 +1,9 @@
 import { DAY, HOUR, toIso } from '@naboplass/domain/time';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createWorld } from '../../../testing/world';
 import App from '../../App';
-import { saveToken } from '../../platform/tokenStore';
+import { loadToken, saveToken } from '../../platform/tokenStore';
 import { navigationRef } from '../../utils/navigationRef';
 
 /** One server serves all test files at once, so its clock runs and must not be set. */
@@ -17,6 +18,8 @@ export const launch = () => render(<App />);
 
 /** Launches the whole app as a signed-in user and opens one of its screens. */
 export async function openScreen(user, name, params) {
+  // The last test's app can have had a write under way; a restart as the same user keeps its data.
+  if ((await loadToken()) !== user.token) await AsyncStorage.clear();
   await saveToken(user.token);
   const app = launch();
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

@@ -38,6 +38,7 @@ jest.mock('expo-constants', () => ({
   default: { executionEnvironment: 'standalone', expoConfig: require('../../app.config') },
 }));
 jest.mock('expo-notifications', () => require('./notifications'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) }));
 jest.mock('expo-secure-store', () => {
   const items = new Map();
@@ -57,7 +58,7 @@ console.error = (message, ...rest) => {
   if (!/not wrapped in act|configured to support act/.test(message)) printError(message, ...rest);
 };
 
-afterEach(async () => {
+beforeEach(async () => {
   await AsyncStorage.clear();
   SecureStore.items.clear();
 });
