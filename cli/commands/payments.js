@@ -5,7 +5,7 @@ import { problemsAt } from '../../server/reconcile/queries.js';
 import { UsageError } from '../../server/usageError.js';
 import { withProduct } from '../context.js';
 
-const retrySchema = record({ payment: id().required() });
+const paymentSchema = record({ payment: id().required() });
 
 async function list({ db, clock }) {
   const problems = await problemsAt(db, clock.now());
@@ -13,13 +13,16 @@ async function list({ db, clock }) {
   else console.table(problems.map((row) => ({ ...row, since: osloDate(row.since) })));
 }
 
-async function retry({ features, stripe }, paymentId) {
-  if (!stripe) throw new UsageError('Set the Stripe keys first.');
-  await features.payments.retry(paymentId).catch((error) => {
-    throw isStripeError(error) ? new UsageError(`Stripe failed: ${error.message}`) : error;
+const remedy = (name, outcome) => (typed, options) => {
+  const { payment } = parse(paymentSchema, { payment: typed.trim().toLowerCase() });
+  return withProduct(options, async ({ features, stripe }) => {
+    if (!stripe) throw new UsageError('Set the Stripe keys first.');
+    await features.payments[name](payment).catch((error) => {
+      throw isStripeError(error) ? new UsageError(`Stripe failed: ${error.message}`) : error;
+    });
+    console.log(outcome);
   });
-  console.log('Caught up with Stripe. The server now sends whatever is owed.');
-}
+};
 
 export function register(program) {
   const payments = program.command('payments').description('see and retry money that is stuck');
@@ -34,8 +37,8 @@ export function register(program) {
   );
   command('retry', 'ask Stripe about a payment, and try its failed refund or transfer again')
     .argument('<payment>', 'its id')
-    .action((typed, options) => {
-      const { payment } = parse(retrySchema, { payment: typed.trim().toLowerCase() });
-      return withProduct(options, (product) => retry(product, payment));
-    });
+    .action(remedy('retry', 'Caught up with Stripe. The server now sends whatever is owed.'));
+  command('repaid', 'record that you have paid a failed refund outside Stripe')
+    .argument('<payment>', 'its id')
+    .action(remedy('markRepaid', 'The refund is recorded as paid, and no longer stops the rent.'));
 }

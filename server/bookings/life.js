@@ -2,7 +2,8 @@
 import { LIVE_STATUSES, findTransition, nextTimedChange } from '../../domain/booking.js';
 import { cancellationRefundOre } from '../../domain/refund.js';
 import { insertRow, updateRow } from '../db/columns.js';
-import { scheduleRent } from '../payments/rent.js';
+import { lockPayment } from '../payments/books.js';
+import { reviewRent, scheduleRent } from '../payments/rent.js';
 import { withStay } from './queries.js';
 
 const BATCH = 100;
@@ -24,6 +25,13 @@ function dueAtOf(booking) {
 
 export async function paymentIdOf(tx, bookingId) {
   return (await tx.one('select id from payments where booking_id = $1', [bookingId])).id;
+}
+
+/** The payment may have been refunded or disputed while the owner made up their mind. */
+async function scheduleAcceptedRent(tx, booking, now) {
+  const { id } = await lockPayment(tx, await paymentIdOf(tx, booking.id));
+  await scheduleRent(tx, booking, now);
+  await reviewRent(tx, id, now);
 }
 
 export function createLife({ db, clock, sweep, messages, notifications, payments }) {
@@ -60,7 +68,7 @@ export function createLife({ db, clock, sweep, messages, notifications, payments
       await tx.query('delete from slots where booking_id = $1', [booking.id]);
     }
     if (booking.totalOre > 0) {
-      if (status === 'confirmed') await scheduleRent(tx, booking, at);
+      if (status === 'confirmed') await scheduleAcceptedRent(tx, booking, at);
       if (action in REFUND_REASONS) await refundOnEnding(tx, booking, event);
     }
     return changed;

@@ -215,6 +215,15 @@ for (const fault of ['error', 'error_kept', 'error_after', 'timeout_before', 'ti
   });
 }
 
+test('a hold that got no intent can be paid when it is found again', async () => {
+  await standIn.setFault({ fault: 'timeout_after', only: 'POST /v1/payment_intents' });
+  await assertRefused(confirm(driver, world.order(driver, space, MORNING)), 503, 'try_again');
+  await world.setStripeFault('none');
+  const [held] = (await driver.get('/api/checkouts')).items;
+  await world.pay(await read(held));
+  assert.deepEqual([(await read(held)).status, (await intentsOf(held)).length], ['booked', 1]);
+});
+
 test('with the webhook lost, reading the checkout or waiting a minute books it', async () => {
   const watched = await world.checkout(driver, space, MORNING);
   await world.pay(watched, 'success', 'never');

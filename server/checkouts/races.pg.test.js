@@ -5,6 +5,7 @@ import { createClient } from '../../demo/client.js';
 import { connectStandIn } from '../../demo/stripe/index.js';
 import { createDatabase } from '../../testing/database.js';
 import { movedAtStripe } from '../../testing/stripeBooks.js';
+import { checkStripeRequests } from '../../testing/stripeSchemas.js';
 import { createWorld, stay } from '../../testing/world.js';
 
 const DRIVERS = 200;
@@ -20,6 +21,7 @@ after(async () => {
   await Promise.all(servers.map((server) => server.stop()));
   await standIn.close();
 });
+checkStripeRequests(standIn);
 
 const worlds = servers.map(({ url }) => createWorld(url));
 const [world] = worlds;

@@ -21,8 +21,8 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
 
   const carryOnWithoutStripe = ifStripeFails(log, () => undefined);
 
-  /** Catches an unpaid checkout up with Stripe. Gives its intent, if Stripe answers. */
-  async function askStripe(driverId, id, { mayCreate = false } = {}) {
+  /** Catches an unpaid checkout up with Stripe. Gives its intent, made now if it has none yet. */
+  async function askStripe(driverId, id) {
     const checkout = await ownCheckout(driverId, id);
     if (!stripe || checkout.status === 'booked') return;
     const payment = await db.one('select * from payments where checkout_id = $1', [id]);
@@ -30,7 +30,7 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
       if (payment.paidAt || !payment.dueAt) return;
       return follow(payment, checkout).catch(carryOnWithoutStripe);
     }
-    if (!mayCreate) return;
+    if (!isRunning(checkout, clock.now())) return;
     return payments.intents.create(payment, checkout.expiresAt).catch(carryOnWithoutStripe);
   }
 
@@ -59,7 +59,7 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
       requireProfile(user);
       const { id, replacedId } = await open({ ...input, driverId: user.id });
       const [intent] = await Promise.all([
-        askStripe(user.id, id, { mayCreate: true }),
+        askStripe(user.id, id),
         replacedId && askStripe(user.id, replacedId),
       ]);
       const checkout = await present(user.id, id, intent);

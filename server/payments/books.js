@@ -18,6 +18,7 @@ export const promisedOre = (payment) =>
 export const standingOf = (tx, paymentId) =>
   tx.one(
     `select p.amount_ore - ${promisedOre('p')} as kept_ore,
+       (select rent_ore from bookings where id = p.booking_id) as rent_ore,
        exists (select from disputes where payment_id = p.id and status = 'open') as is_disputed,
        exists (select from disputes where payment_id = p.id and status = 'lost') as is_charged_back,
        exists (select from claims where booking_id = p.booking_id and status = 'open') as is_claimed,

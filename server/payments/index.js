@@ -3,7 +3,7 @@ import { createIntents } from './intents.js';
 import { createOutcomes } from './outcomes.js';
 import { numberReceipts } from './receipts.js';
 import { createRefunds } from './refunds.js';
-import { retryPayment } from './retry.js';
+import { markRepaid, retryPayment } from './remedies.js';
 import { pursueTransfers } from './transfers.js';
 
 export function createPayments(services) {
@@ -17,5 +17,6 @@ export function createPayments(services) {
     outcomes,
     oweRefund,
     retry: (paymentId) => retryPayment({ ...services, outcomes, oweRefund }, paymentId),
+    markRepaid: (paymentId) => markRepaid({ ...services, outcomes }, paymentId),
   };
 }

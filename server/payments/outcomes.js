@@ -8,7 +8,7 @@ import { reviewRent } from './rent.js';
 /** When to ask again about a pending refund or an open dispute, in case its webhook is lost. */
 export const nextInquiry = (now) => new Date(+now + HOUR);
 
-const REFUND_PROGRESS = ['void', 'owed', 'pending', 'succeeded', 'failed'];
+const REFUND_PROGRESS = ['void', 'owed', 'pending', 'succeeded', 'failed', 'paid_by_hand'];
 const REFUND_STATUS = { succeeded: 'succeeded', failed: 'failed', canceled: 'failed' };
 const DISPUTE_STATUS = { lost: 'lost', won: 'won', warning_closed: 'won', prevented: 'won' };
 
@@ -66,6 +66,24 @@ async function recordDispute(tx, paymentId, { id, amount, reason, status: stripe
   return true;
 }
 
+/** An operator who repeats a failed or stuck refund in Stripe's dashboard has thereby met it. */
+async function matchOperatorRefunds(tx, paymentId) {
+  const match = await tx.one(
+    `select unmet.id, unmet.status, unmet.reason, made.id as made_id
+     from refunds unmet join refunds made using (payment_id, amount_ore)
+     where payment_id = $1 and unmet.status in ('owed', 'failed') and not unmet.retried
+       and made.reason = 'by_operator' and made.status in ('pending', 'succeeded')
+       and made.seq > unmet.seq
+     order by unmet.seq, made.seq limit 1`,
+    [paymentId],
+  );
+  if (!match) return;
+  const met = match.status === 'owed' ? { status: 'void', dueAt: null } : { retried: true };
+  await updateRow(tx, 'refunds', match.id, met);
+  await updateRow(tx, 'refunds', match.madeId, { reason: match.reason });
+  await matchOperatorRefunds(tx, paymentId);
+}
+
 async function sumUpRefunds(tx, { id, amountOre }) {
   const { refundedOre } = await tx.one(
     `select coalesce(sum(amount_ore), 0) as refunded_ore from refunds
@@ -87,6 +105,7 @@ export function createOutcomes({ db, clock, stripe, notifications }) {
       for (const refund of refunds) changes.push(await recordRefund(tx, paymentId, refund, now));
       for (const item of disputes) changes.push(await recordDispute(tx, paymentId, item, now));
       if (!changes.includes(true)) return;
+      await matchOperatorRefunds(tx, paymentId);
       await sumUpRefunds(tx, payment);
       await reviewRent(tx, paymentId, now);
       await announceMoney(tx, notifications, payment);

@@ -26,6 +26,8 @@ beforeEach(async () => {
 const cancel = () => driver.post(`/api/bookings/${booking.id}/cancel`);
 const atStripe = () => movedAtStripe(standIn, booking);
 const dispute = () => standIn.openDispute({ intentId: booking.payment.processorIntentId });
+const refundInDashboard = (amount) =>
+  standIn.client.refunds.create({ payment_intent: booking.payment.processorIntentId, amount });
 const lastRefund = async () => (await standIn.books()).refunds.at(-1);
 const column = async (sql) =>
   (await db.query(sql, [booking.payment.id])).map((row) => Object.values(row)[0]);
@@ -154,11 +156,73 @@ test('a transfer that Stripe refuses is left for the operator', async () => {
 });
 
 test('a refund made at Stripe is recorded, and nothing is refunded beyond the charge', async () => {
-  const { processorIntentId } = booking.payment;
-  await standIn.client.refunds.create({ payment_intent: processorIntentId, amount: 1000 });
+  await refundInDashboard(1000);
   await product.sweep.settle();
   assert.equal((await cancel()).payment.refundedOre, 6600);
   assert.deepEqual((await atStripe()).refunds, [1000, 5600]);
+});
+
+async function failLateRefund(mode = 'once') {
+  await world.setClock(LATE);
+  await cancel();
+  await standIn.setWebhooks({ mode });
+  await standIn.settleRefund({ id: (await lastRefund()).id, status: 'failed' });
+  await standIn.setWebhooks({ mode: 'once' });
+}
+
+for (const [mode, told] of Object.entries({ once: 'told', never: 'not told' })) {
+  test(`a failed refund that is repeated at Stripe is not made again, if ${told} of the failure`, async () => {
+    await failLateRefund(mode);
+    await refundInDashboard(600);
+    await world.setClock(RENT_DUE);
+    await retry();
+    const { payment } = await driver.get(`/api/bookings/${booking.id}`);
+    assert.deepEqual([payment.refundedOre, (await atStripe()).transfers], [600, [6000]]);
+  });
+}
+
+test('a stuck refund that is made at Stripe is not made again', async () => {
+  await world.setClock(LATE);
+  await standIn.setFault({ fault: 'error', only: 'POST /v1/refunds', times: 1 });
+  await cancel();
+  await refundInDashboard(600);
+  await world.setClock(RENT_DUE);
+  assert.deepEqual(await atStripe(), { refunds: [600], transfers: [6000] });
+  assert.deepEqual(await states('refund'), ['done']);
+});
+
+test('a failed refund that the operator has paid by hand frees the rent', async () => {
+  const markRepaid = () => product.features.payments.markRepaid(booking.payment.id);
+  await failLateRefund();
+  await world.setClock(RENT_DUE);
+  await markRepaid();
+  await assert.rejects(markRepaid(), { code: 'wrong_state' });
+  await retry();
+  assert.deepEqual([await states('refund'), await problems()], [['done'], []]);
+  assert.deepEqual(await ledger(), ['charge', 'refund', 'refund_failure', 'transfer']);
+  assert.deepEqual((await atStripe()).transfers, [6000]);
+});
+
+test('a lost dispute takes back the rest of a transfer that was partly reversed', async () => {
+  await world.setClock(RENT_DUE);
+  const [id] = await column('select processor_transfer_id from transfers where payment_id = $1');
+  await standIn.client.transfers.createReversal(id, { amount: 1000 });
+  await standIn.closeDispute({ id: (await dispute()).id, status: 'lost' });
+  assert.deepEqual(
+    await column(
+      "select amount_ore from ledger where payment_id = $1 and kind = 'reversal' order by seq",
+    ),
+    [1000, 5000],
+  );
+});
+
+test('no rent is promised for a booking that was refunded at Stripe before it was accepted', async () => {
+  const space = await world.space(owner, { instantBook: false });
+  booking = await world.book(driver, space, { start: booking.start, end: booking.end });
+  await refundInDashboard(6600);
+  await product.sweep.settle();
+  await owner.post(`/api/bookings/${booking.id}/accept`);
+  assert.deepEqual(await states('payout'), ['cancelled']);
 });
 
 test('rent still reaches an owner who has deleted their account', async () => {

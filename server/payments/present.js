@@ -28,6 +28,7 @@ const REFUND_STATE = {
   pending: 'on_its_way',
   succeeded: 'done',
   failed: 'failed',
+  paid_by_hand: 'done',
 };
 
 const PAYOUT_STATE = {

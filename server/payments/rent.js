@@ -25,10 +25,9 @@ function changesToUnsent(transfer, standing) {
   if (standing.isChargedBack || standing.keptOre <= 0) {
     return { status: 'cancelled', waitingFor: null, dueAt: null };
   }
-  const changes = {};
-  if (standing.keptOre < transfer.amountOre) {
-    Object.assign(changes, { amountOre: standing.keptOre, idempotencyKey: randomUUID() });
-  }
+  const amountOre = Math.min(standing.rentOre, standing.keptOre);
+  const changes =
+    amountOre === transfer.amountOre ? {} : { amountOre, idempotencyKey: randomUUID() };
   if (transfer.status === 'failed') return changes;
 
   const waitingFor = obstacleTo(standing);

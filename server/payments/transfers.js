@@ -11,13 +11,13 @@ export function pursueTransfers(services, outcomes) {
   const { db, clock, stripe, payouts, notifications } = services;
 
   /** Ends an attempt, unless another worker has already moved the transfer on from `from`. */
-  const conclude = ({ paymentId }, from, changes, entry) =>
+  const conclude = ({ paymentId }, from, changes, entries = []) =>
     db.tx(async (tx) => {
       const payment = await lockPayment(tx, paymentId);
       const transfer = await lockTransfer(tx, paymentId);
       if (!from.includes(transfer.status)) return;
       await updateRow(tx, 'transfers', transfer.id, { ...changes, waitingFor: null, dueAt: null });
-      if (entry) await enterInLedger(tx, { ...entry, paymentId }, clock.now());
+      for (const entry of entries) await enterInLedger(tx, { ...entry, paymentId }, clock.now());
       await reviewRent(tx, paymentId, clock.now());
       await announceMoney(tx, notifications, payment);
     });
@@ -27,15 +27,15 @@ export function pursueTransfers(services, outcomes) {
       transfer,
       UNPAID,
       { status: 'paid', amountOre: amount, processorTransferId: id, paidAt: clock.now() },
-      { kind: 'transfer', processorId: id, amountOre: amount },
+      [{ kind: 'transfer', processorId: id, amountOre: amount }],
     );
 
-  const recordReversed = (transfer, { id, amount }) =>
+  const recordReversed = (transfer, reversals) =>
     conclude(
       transfer,
       ['reversing', 'reversal_failed'],
       { status: 'reversed' },
-      { kind: 'reversal', processorId: id, amountOre: amount },
+      reversals.map(({ id, amount }) => ({ kind: 'reversal', processorId: id, amountOre: amount })),
     );
 
   /** Gives what Stripe made, or nothing once a refusal has been left for the operator. */
@@ -96,15 +96,15 @@ export function pursueTransfers(services, outcomes) {
     if (made) await recordPaid(transfer, made);
   }
 
+  /** Takes back what is left: an earlier attempt, or the operator, may have taken some or all. */
   async function reverse(transfer) {
-    const { id, reversals } = await findAtStripe(transfer);
+    const { id, reversed, reversals } = await findAtStripe(transfer);
+    if (reversed) return recordReversed(transfer, reversals.data);
     const params = { metadata: { transferId: transfer.id } };
-    const made =
-      reversals.data[0] ??
-      (await call(transfer, 'reversal_failed', (options) =>
-        stripe.transfers.createReversal(id, params, options),
-      ));
-    if (made) await recordReversed(transfer, made);
+    const made = await call(transfer, 'reversal_failed', (options) =>
+      stripe.transfers.createReversal(id, params, options),
+    );
+    if (made) await recordReversed(transfer, [...reversals.data, made]);
   }
 
   pursue(services, 'transfers', async (due) => {

@@ -24,7 +24,8 @@ create index on payments (driver_id, seq) where paid_at is not null;
 create index on payments (due_at) where due_at is not null;
 
 -- owed: Stripe has not taken it yet. pending, succeeded, failed: as Stripe says.
--- void: a lost dispute gave the driver the money first. A failed one is retried as a new row.
+-- void: a lost dispute or the operator gave the driver the money first. A failed one is retried as
+-- a new row, or is paid_by_hand outside Stripe.
 create table refunds (
   id uuid primary key default gen_random_uuid(),
   seq bigint generated always as identity,
@@ -35,7 +36,7 @@ create table refunds (
     'by_operator'
   )),
   status text not null default 'owed'
-    check (status in ('owed', 'pending', 'succeeded', 'failed', 'void')),
+    check (status in ('owed', 'pending', 'succeeded', 'failed', 'void', 'paid_by_hand')),
   failure text,
   retried boolean not null default false,
   processor_refund_id text unique,
