@@ -5,11 +5,13 @@ import { request } from 'node:http';
 import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
+import pg from 'pg';
 import { createClient } from '../demo/client.js';
 import { freePort, startCluster } from '../testing/cluster.js';
 import { launch, launchServer, newFolder } from '../testing/commands.js';
 import { createDatabase } from '../testing/database.js';
 import { startSignIn } from '../testing/signIn.js';
+import { eventually } from '../testing/traffic.js';
 
 const KARI = { email: 'kari@example.no', password: 'et godt passord' };
 
@@ -88,6 +90,25 @@ test('a stopping server answers the request under way', async () => {
   const [answer] = await once(underWay.end(String(new URLSearchParams(KARI))), 'response');
   assert.equal(answer.resume().statusCode, 303);
   assert.equal((await stopping).code, 0);
+});
+
+test('a server neither listens nor reports ready before it can search', async () => {
+  const database = await createDatabase();
+  const running = await serve(database);
+  const blocker = new pg.Client(database);
+  await blocker.connect();
+  // The catalogue cannot be read without this table.
+  await blocker.query('begin; lock table spaces');
+  const starting = serve(`${database}?application_name=starting`);
+  const health = createClient(running.url).send('GET', '/healthz');
+  const waiting = `select pg_stat_clear_snapshot();
+    select from pg_stat_activity where application_name = 'starting' and wait_event_type = 'Lock'`;
+  await eventually(async () => (await blocker.query(waiting))[1].rowCount, 'the new server');
+  const first = await Promise.race([starting, health, pause(500, 'neither')]);
+  await blocker.end();
+  assert.equal(first, 'neither');
+  assert.equal((await health).status, 200);
+  await Promise.all([running.stop(), (await starting).stop()]);
 });
 
 test('a server rides out a restart of its database', async (t) => {

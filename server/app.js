@@ -67,7 +67,7 @@ function createFeatures(services) {
  * their own query. `open` is at the root, for pages and webhooks.
  */
 function createHttpApp(services, features, extraRoutes) {
-  const { db, clock, log, settings, userLimits } = services;
+  const { clock, log, settings, userLimits } = services;
   const routers = (kind) => Object.values(features).flatMap((feature) => feature[kind] ?? []);
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', settings.trustProxy);
@@ -82,7 +82,7 @@ function createHttpApp(services, features, extraRoutes) {
   app.use('/api', createIdempotency(services), routers('api'), refuseUnknownRoute);
   app.use(securityHeaders(settings));
   app.get('/healthz', apiHeaders, async (req, res) => {
-    await db.query('select 1');
+    await features.search.ready();
     res.json({ status: 'ok' });
   });
   app.get('/config', apiHeaders, (req, res) => res.json(publicSettings(settings)));

@@ -43,6 +43,7 @@ const SHUTDOWN_GRACE_MS = 8000;
 export async function startLive(environment, log) {
   const { product, close } = await openLiveProduct(environment, log);
   await product.features.gazetteer.ensureTowns();
+  await product.features.search.ready();
   const httpServer = await listen(environment.port, environment.host);
   product.attach(httpServer);
   return {

@@ -12,6 +12,7 @@ export function createSearch(services) {
     sendPage(res, find(catalogue, search), search);
   };
   return {
+    ready: context.mirror.ready,
     direct: createRouter()
       .get('/spaces', answerWith(findSpaces))
       .get('/search/near-misses', answerWith(findNearMisses)),

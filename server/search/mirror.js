@@ -48,13 +48,19 @@ export function createMirror({ db, sweep }) {
     return gathering;
   }
 
-  sweep.add('follow changes to spaces', async () => {
+  async function ready() {
     await nextTrip().done;
+  }
+
+  sweep.add('follow changes to spaces', async () => {
+    await ready();
     await forgetChanges(db, KEPT_TRANSACTIONS);
     return 0;
   });
 
   return {
+    /** Resolves when the catalogue is loaded and in step, and fails while the database is away. */
+    ready,
     /** The catalogue as of now, and who holds this token; `viewer` is null if nobody does. */
     async consult(tokenHash, vehicleId) {
       const { askers, done } = nextTrip();
