@@ -67,3 +67,12 @@ test('Profile leads to blocked users and About, and deletes the account', async 
   await waitFor(async () => expect(await loadToken()).toBeNull());
   expect((await user.send('GET', '/api/me')).status).toBe(401);
 });
+
+test('an admin renames a marketplace in its settings', async () => {
+  const { admin, id, path } = await privateMarketplace('Gamlenavn');
+  await openScreen(admin, 'MarketplaceForm', { marketplaceId: id });
+  fireEvent.changeText(await screen.findByDisplayValue('Gamlenavn'), 'Nyttnavn');
+  await press('Save');
+  await screen.findByText('My marketplaces');
+  expect((await admin.get(path)).name).toBe('Nyttnavn');
+});

@@ -1,15 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormat } from '../../hooks/useFormat';
 import { radii } from '../../theme';
+import { useHourlyPrice } from '../explore/useHourlyPrice';
 import SpacePhoto from '../ui/SpacePhoto';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
 /** A space with its hourly price, for lists that have no stay to price. */
 export default function ListingLine({ space }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const hourlyPrice = useHourlyPrice();
   const price = space.priceOrePerHour;
   return (
     <Stack row>
@@ -18,7 +16,7 @@ export default function ListingLine({ space }) {
         <Text variant="rowStrong">{space.title}</Text>
         <Text variant="caption">{space.address}</Text>
         <Text variant="bodyStrong" color={price ? 'brand' : 'success'}>
-          {price ? t('common.perHour', { price: format.money(price) }) : t('common.free')}
+          {hourlyPrice(price)}
         </Text>
       </Stack>
     </Stack>
