@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { loadToken } from '../platform/tokenStore';
 import { openScreen, press, world } from './support/app';
 
@@ -11,10 +11,11 @@ async function privateMarketplace(name) {
 }
 
 test('a private marketplace is found by name, and asked to join with a note', async () => {
-  const { admin, path } = await privateMarketplace('Fjellhøy sameie');
+  const name = `Fjellhøy ${Platform.OS}`;
+  const { admin, path } = await privateMarketplace(name);
   await openScreen(await world.user(), 'Marketplaces');
-  fireEvent.changeText(await screen.findByLabelText('Search by name'), 'fjellhøy');
-  await screen.findByText('Fjellhøy sameie');
+  fireEvent.changeText(await screen.findByLabelText('Search by name'), name.toLowerCase());
+  await screen.findByText(name);
   await press('Request to join');
   fireEvent.changeText(screen.getByLabelText('Note to the admins (optional)'), 'H0203');
   await press('Send request');

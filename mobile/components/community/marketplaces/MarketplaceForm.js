@@ -1,5 +1,6 @@
 import { marketplaceSchema } from '@naboplass/domain/schemas/marketplace';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
@@ -30,15 +31,21 @@ export default function MarketplaceForm({ marketplace }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const [saveMarketplace, { isLoading, isSuccess }] = useSaveMarketplaceMutation();
+  const [saveMarketplace, { data: saved }] = useSaveMarketplaceMutation();
   const form = useSchemaForm(marketplaceSchema, marketplace ?? BLANK, async (values) => {
-    const { id } = await saveMarketplace({ ...values, id: marketplace?.id }).unwrap();
+    await saveMarketplace({ ...values, id: marketplace?.id }).unwrap();
     showDone(t('community.saved'));
-    if (marketplace) navigation.popTo('AdminOverview');
-    else navigation.replace('MarketplaceDetail', { marketplaceId: id });
   });
   const { visibility, requiresApproval } = useWatch({ control: form.control });
   const set = (name, value) => form.setValue(name, value, { shouldDirty: true });
+
+  // Leaving waits for the render that lifts the guard, which would otherwise ask about saved changes.
+  const isNew = !marketplace;
+  useEffect(() => {
+    if (!saved) return;
+    if (isNew) navigation.replace('MarketplaceDetail', { marketplaceId: saved.id });
+    else navigation.popTo('AdminOverview');
+  }, [saved, isNew, navigation]);
 
   function handleVisibilityChange(value) {
     set('visibility', value);
@@ -94,7 +101,7 @@ export default function MarketplaceForm({ marketplace }) {
         </Text>
       )}
       <ErrorNotice error={form.submitError} />
-      <DiscardGuard when={form.formState.isDirty && !isLoading && !isSuccess} />
+      <DiscardGuard when={form.formState.isDirty && !saved} />
     </Screen>
   );
 }
