@@ -48,13 +48,13 @@ async function listSpace(page, t) {
   await press(page, t('owner.addAnother'));
   await field(page, t, 'address').fill('storgata 12');
   await page.getByText('0182 Oslo').first().click();
-  await press(page, 'Sentrum og Grønland (eksempel)', 'radio');
+  await expect(page.getByRole('radio', { name: 'Sentrum og Grønland' })).toBeChecked();
   await press(page, t('common.continue'));
   await field(page, t, 'title').fill(TITLE);
   await press(page, t('common.continue'));
   await press(page, t('owner.hours.presets.always'), 'radio');
   await press(page, t('common.continue'));
-  await field(page, t, 'price').fill('19,90');
+  await field(page, t, 'priceOrePerHour').fill('19,90');
   for (const step of ['photos', 'preview']) {
     await press(page, t('common.continue'));
     await expectText(page, t(`owner.steps.${step}.title`));
@@ -91,7 +91,7 @@ test('after npm start, an owner lists a space, and a new user finds, books, pays
   await confirmAndPay(page, t);
   expect((await world.money()).chargedOre - before.chargedOre).toBe(4378);
 
-  // A stay that starts now is active at once, so the one to cancel is the next day's.
+  // A stay from now may have started already, so the one to cancel is the next day's.
   await press(page, t('bookings.actions.again'));
   await confirmAndPay(page, t);
   await press(page, t('common.back'));
