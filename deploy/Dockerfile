@@ -17,6 +17,7 @@ RUN npm ci --ignore-scripts --no-audit --no-fund --omit=dev --workspace=domain -
   && npm cache clean --force \
   && ln -s /app/cli/naboplass.js /usr/local/bin/naboplass
 COPY cli cli
+COPY demo demo
 COPY domain domain
 COPY server server
 COPY --from=web /app/web web

@@ -45,7 +45,8 @@ services:
       postgres:
         condition: service_healthy
     healthcheck:
-      test: node -e "fetch('http://127.0.0.1:3000/healthz').then(({ ok }) => process.exit(ok ? 0 : 1))"
+      test: >-
+        node -e "fetch('http://127.0.0.1:3000/healthz').then(({ ok }) => process.exit(ok ? 0 : 1))"
       interval: 10s
       timeout: 5s
       start_period: 3m

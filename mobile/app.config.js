@@ -1,17 +1,16 @@
 const { execFileSync } = require('node:child_process');
-const { existsSync } = require('node:fs');
-const path = require('node:path');
 const { APP_SCHEME, PRODUCT_NAME } = require('@naboplass/domain/product');
 const { version } = require('../package.json');
+const { FIREBASE_FILES, FIREBASE_PACKAGES, hasFirebase } = require('./firebase.config');
 const permissions = require('./locales/native/en.json').ios;
 const { colors } = require('./theme');
 
 const { APP_ID = 'no.naboplass.app', GOOGLE_MAPS_IOS_KEY, GOOGLE_MAPS_ANDROID_KEY } = process.env;
 
-const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };
-const hasFirebase = Object.values(FIREBASE_FILES).every((file) =>
-  existsSync(path.join(__dirname, file)),
-);
+const BUILD_NUMBER = process.env.BUILD_NUMBER || '1';
+if (!/^[1-9]\d{0,8}$/.test(BUILD_NUMBER)) {
+  throw new Error('BUILD_NUMBER must be a whole number from 1 to 999999999.');
+}
 
 function commit() {
   try {
@@ -33,11 +32,13 @@ module.exports = {
   locales: { nb: './locales/native/nb.json', en: './locales/native/en.json' },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: BUILD_NUMBER,
     googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APP_ID,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     googleServicesFile: hasFirebase ? FIREBASE_FILES.android : undefined,
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: colors.brand },
@@ -82,7 +83,7 @@ module.exports = {
     ['@stripe/stripe-react-native', { enableGooglePay: false }],
     '@react-native-community/datetimepicker',
     'expo-web-browser',
-    ...(hasFirebase ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : []),
+    ...(hasFirebase ? FIREBASE_PACKAGES : []),
   ],
   extra: {
     build: { commit: commit(), time: new Date().toISOString() },

@@ -21,8 +21,9 @@ export async function exportApp(platform, keep = () => {}) {
   const folder = inRoot('mobile', '.expo', `export-${platform}-${process.pid}`);
   // Hermes's compiler has no build for Linux on Arm.
   const flags = process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  // The web build talks to the server that serves it, whatever address a phone build is given.
-  const env = platform === 'web' && { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: undefined };
+  // The web build talks to the server that serves it. A phone's export is only a check.
+  const apiUrl = platform === 'web' ? undefined : 'https://parkering.example.no';
+  const env = { EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: apiUrl };
   const args = ['export', '--platform', platform, '--output-dir', folder, ...flags];
   const worked = await succeeded(startExpo(args, { env, stdio: TO_STDERR }));
   if (worked) keep(folder);
