@@ -1,13 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { BOOKING_ROWS } from '../testing/access/bookingRows.js';
-import { PEOPLE_ROWS } from '../testing/access/peopleRows.js';
-import { SPACE_ROWS } from '../testing/access/spaceRows.js';
+import { ROWS, fillRoute, mountedRoutes } from '../testing/access/index.js';
 import { DETAILS, SCENE_TIME, apply, privateScene } from '../testing/privateScene.js';
 import { startTestServer } from '../testing/server.js';
 import { connect } from '../testing/sockets.js';
 
-const ROWS = [...PEOPLE_ROWS, ...SPACE_ROWS, ...BOOKING_ROWS];
 const SECRETS = [...Object.values(DETAILS.owner), ...Object.values(DETAILS.driver)].map(String);
 
 const world = await startTestServer({ now: SCENE_TIME });
@@ -36,30 +33,14 @@ Object.assign(scene, await castOutsiders(scene));
 const secretsIn = (body) => SECRETS.filter((secret) => JSON.stringify(body).includes(secret));
 const shownToTheRightful = new Set();
 
-async function call(caller, route, { params = {}, query = {}, body }) {
-  const [method, pattern] = route.split(' ');
-  const path = pattern.replace(/:(\w+)/g, (_, name) => params[name] ?? assert.fail(`no ${name}`));
+async function call(caller, route, { params, query = {}, body }) {
+  const [method, path] = fillRoute(route, params);
   const payload = typeof body === 'function' ? await body(caller) : body;
   return caller.send(method, `${path}?${new URLSearchParams(query)}`, payload);
 }
 
-function mountedRoutes() {
-  const mounts = { api: '/api', direct: '/api', open: '' };
-  return Object.values(world.product.features).flatMap((feature) =>
-    Object.entries(mounts).flatMap(([kind, prefix]) =>
-      [feature[kind] ?? []]
-        .flat()
-        .flatMap((router) => router.stack)
-        .flatMap(({ route }) => {
-          assert.ok(route, 'a feature mounts something that is not a route');
-          return Object.keys(route.methods).map((m) => `${m.toUpperCase()} ${prefix}${route.path}`);
-        }),
-    ),
-  );
-}
-
 test('every route has a row in the access table, and every row a route', () => {
-  assert.deepEqual(new Set(mountedRoutes()), new Set(ROWS.map(({ route }) => route)));
+  assert.deepEqual(new Set(mountedRoutes(world.product)), new Set(ROWS.map(({ route }) => route)));
 });
 
 for (const { route, by, ok, others, except, ask, spends } of ROWS) {

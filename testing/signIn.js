@@ -19,20 +19,20 @@ export function startSignIn(url, changes = {}) {
   };
   const pageUrl = (form) => `${url}/oauth/${form}?${new URLSearchParams(request)}`;
   const submit = (form, fields, headers) => postForm(pageUrl(form), fields, headers);
+  const tokenForm = (redirect) => ({
+    grant_type: 'authorization_code',
+    client_id: request.client_id,
+    redirect_uri: request.redirect_uri,
+    code: new URL(redirect.headers.get('Location')).searchParams.get('code'),
+    code_verifier: verifier,
+  });
   const exchange = (redirect, fields) =>
-    postForm(`${url}/oauth/token`, {
-      grant_type: 'authorization_code',
-      client_id: request.client_id,
-      redirect_uri: request.redirect_uri,
-      code: new URL(redirect.headers.get('Location')).searchParams.get('code'),
-      code_verifier: verifier,
-      ...fields,
-    });
+    postForm(`${url}/oauth/token`, { ...tokenForm(redirect), ...fields });
 
   async function token(form, fields) {
     const answer = await exchange(await submit(form, fields));
     return (await answer.json()).access_token;
   }
 
-  return { pageUrl, submit, exchange, token };
+  return { pageUrl, submit, tokenForm, exchange, token };
 }

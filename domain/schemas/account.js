@@ -1,9 +1,9 @@
 import { LANGUAGES } from '../product.js';
 import { readPhone, readPlate, readSizeCm } from '../typed.js';
-import { flag, integer, oneOf, record, text, typed } from './fields.js';
+import { flag, integer, line, oneOf, record, text, typed } from './fields.js';
 
 export const profileSchema = record({
-  displayName: text(60).min(1, 'required').required(),
+  displayName: line(60).min(1, 'required').required(),
   phone: typed(readPhone, text(20)).required(),
   language: oneOf(LANGUAGES),
 });

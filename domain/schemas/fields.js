@@ -26,7 +26,10 @@ const UNSTORABLE = /[\u0000-\u0008\u000b\u000c\u000e-\u001f\p{Cs}]/u;
 
 const optionalTest = (holds) => (value) => value == null || holds(value);
 
-const exactString = () => yup.string().transform((_, original) => original);
+// Yup's own coercion reads `[1]` as true, and throws on an object with a `toString` key.
+const uncoerced = (schema) => Object.assign(schema, { transforms: [] });
+
+const exactString = () => uncoerced(yup.string());
 
 export const text = (maxLength) =>
   exactString()
@@ -38,35 +41,57 @@ export const text = (maxLength) =>
       optionalTest((value) => !UNSTORABLE.test(value)),
     );
 
+/** A name or the like. Pasted line breaks become spaces, so it cannot pose as several lines. */
+export const line = (maxLength) =>
+  text(maxLength).transform((value) =>
+    typeof value === 'string' ? value.replace(/[\t\n\r\u0085\u2028\u2029]+/g, ' ') : value,
+  );
+
+/** Text that may be left out. Null is the same as blank. */
+export const note = (maxLength) => text(maxLength).transform((value) => value ?? '');
+
 export const id = () => exactString().test('id', 'invalid', optionalTest(isId));
 export const oneOf = (values) => exactString().oneOf(values);
-export const flag = () => yup.boolean();
+
+const SPELT_FLAGS = new Map(Object.entries({ true: true, 1: true, false: false, 0: false }));
+
+/** True or false, or their spelling in a query string. */
+export const flag = () =>
+  uncoerced(yup.boolean()).transform((value) => SPELT_FLAGS.get(value) ?? value);
+
 export const list = (item, maxLength) => {
   // An overlong list is cut before its items are checked, so that it is refused quickly.
   const cut = (value) => (Array.isArray(value) ? value.slice(0, maxLength + 1) : value);
-  return yup.array(item).transform(cut).max(maxLength);
+  return yup
+    .array(item)
+    .transform((value) => cut(value ?? []))
+    .max(maxLength);
 };
+
+// PostgreSQL's arithmetic fails on underflow, so a number this small counts as zero.
+const NEGLIGIBLE = 1e-12;
 
 /** A number, or its digits as in a query string or a form, where a decimal comma is fine. */
 export const decimal = (min, max) =>
-  yup
-    .number()
+  uncoerced(yup.number())
     .transform((_, original) =>
       typeof original === 'string' && /^\s*-?\d+([.,]\d+)?(e-\d+)?\s*$/.test(original)
         ? Number(original.replace(',', '.'))
         : original,
     )
+    .transform((value) => (typeof value === 'number' && Math.abs(value) < NEGLIGIBLE ? 0 : value))
     .min(min)
     .max(max);
 
 export const integer = (min, max) => decimal(min, max).integer();
 
-/** An ISO 8601 instant with an offset, as a Date. */
+/** An ISO 8601 instant with an offset, as a Date. A query string makes a space of a bare `+`. */
 export const instant = () =>
   yup
     .mixed((value) => value instanceof Date)
     .transform((value) => {
-      const ms = parseInstant(value);
+      if (typeof value !== 'string') return value;
+      const ms = parseInstant(value.replace(/ (?=\d\d:\d\d$)/, '+'));
       return ms === null ? value : new Date(ms);
     })
     .typeError('not_an_instant');

@@ -1,12 +1,12 @@
 import { MEMBERSHIP_STATUSES } from '../membership.js';
 import { MAX_FEE_PCT } from '../price.js';
-import { decimal, flag, oneOf, point, record, text } from './fields.js';
+import { decimal, flag, line, note, oneOf, point, record } from './fields.js';
 
 export const MAX_AREA_RADIUS_KM = 50;
 
 // A pasted å can be two code points; a typed one never is.
 const name = () =>
-  text(80).transform((value) => (typeof value === 'string' ? value.normalize() : value));
+  line(80).transform((value) => (typeof value === 'string' ? value.normalize() : value));
 
 export const marketplaceSchema = record({
   name: name().min(1, 'required').required(),
@@ -34,7 +34,7 @@ export const marketplaceFilterSchema = record({
   covers: flag(),
 });
 
-export const joinSchema = record({ note: text(200) });
+export const joinSchema = record({ note: note(200) });
 
 export const memberFilterSchema = record({ status: oneOf(MEMBERSHIP_STATUSES) });
 

@@ -1,4 +1,4 @@
-import { id, oneOf, record, text } from './fields.js';
+import { id, note, oneOf, record } from './fields.js';
 
 export const REPORT_REASONS = ['spam', 'offensive', 'fraud', 'wrong_info', 'other'];
 
@@ -9,7 +9,7 @@ export const reportSchema = record({
   reason: oneOf(REPORT_REASONS)
     .transform((value) => (value === 'wrong info' ? 'wrong_info' : value))
     .required(),
-  text: text(1000),
+  text: note(1000),
   marketplaceId: id(),
 });
 

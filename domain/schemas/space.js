@@ -8,7 +8,9 @@ import {
   id,
   instant,
   integer,
+  line,
   list,
+  note,
   point,
   record,
   text,
@@ -20,6 +22,9 @@ export const PHOTO_SIDE = 1600;
 export const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
+// A rule across fields also runs when one of them is not an instant at all.
+const endsTooSoon = (start, end) => start instanceof Date && end instanceof Date && end <= start;
+
 const windowSchema = record({
   weekday: integer(0, 6).required(),
   startMinute: integer(0, MINUTES_PER_DAY - 1).required(),
@@ -29,7 +34,7 @@ const windowSchema = record({
 const periodSchema = record({ start: instant().required(), end: instant().required() }).test(
   'order',
   'before_start',
-  (period) => !(period?.end <= period?.start),
+  (period) => !endsTooSoon(period?.start, period?.end),
 );
 
 const priceOre = () =>
@@ -37,12 +42,10 @@ const priceOre = () =>
     .required()
     .test('chargeable', 'price_too_low', (ore) => !(ore > 0 && ore < MIN_PAID_PRICE_ORE));
 
-const note = (maxLength) => text(maxLength).transform((value) => (value === null ? '' : value));
-
 export const spaceSchema = record({
   marketplaceId: id().required(),
-  title: text(80).required(),
-  address: text(200).required(),
+  title: line(80).required(),
+  address: line(200).required(),
   location: point().required(),
   rules: note(1000),
   accessNote: note(500),
@@ -74,5 +77,5 @@ export const rangeSchema = record({
   from: instant().required(),
   to: instant()
     .required()
-    .test('order', 'before_start', (to, { parent }) => !(to <= parent.from)),
+    .test('order', 'before_start', (to, { parent }) => !endsTooSoon(parent.from, to)),
 });

@@ -1,5 +1,6 @@
+import { isUtf8 } from 'node:buffer';
 import express from 'express';
-import { Refusal } from '../../domain/refusal.js';
+import { Refusal, invalid } from '../../domain/refusal.js';
 
 export const MAX_BODY_BYTES = 200_000;
 export const MAX_NESTING = 8;
@@ -9,9 +10,24 @@ export const nestsDeeperThan = (value, depth) =>
   value !== null &&
   (depth === 0 || Object.values(value).some((child) => nestsDeeperThan(child, depth - 1)));
 
+export const unreadableBody = () => invalid({ body: 'unreadable' });
+
+// Decoding would quietly replace the letters of another encoding.
+function requireUtf8(req, res, bytes) {
+  if (!isUtf8(bytes)) throw unreadableBody();
+}
+
+const isPhotoUpload = (req) => req.path === '/photos';
+
+/** A body of another type is refused: ignored, it would let a write go ahead without its input. */
 export const jsonBody = [
-  express.json({ limit: MAX_BODY_BYTES }),
+  express.json({ limit: MAX_BODY_BYTES, verify: requireUtf8 }),
+  express.raw({ limit: MAX_BODY_BYTES, type: (req) => !isPhotoUpload(req) }),
   (req, res, next) => {
+    if (Buffer.isBuffer(req.body)) {
+      if (req.body.length > 0) throw unreadableBody();
+      req.body = undefined;
+    }
     if (nestsDeeperThan(req.body, MAX_NESTING)) throw new Refusal('too_large', 'nested too deeply');
     next();
   },

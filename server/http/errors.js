@@ -1,5 +1,6 @@
-import { REFUSAL_STATUS, Refusal, invalid } from '../../domain/refusal.js';
+import { REFUSAL_STATUS, Refusal } from '../../domain/refusal.js';
 import { isPassingFailure } from '../db/errors.js';
+import { unreadableBody } from './body.js';
 
 /** Any error as the refusal that a client is told. Unexpected ones are logged and say nothing. */
 export function toRefusal(error, log) {
@@ -7,7 +8,7 @@ export function toRefusal(error, log) {
   // Express and its parsers give a status to what they cannot read.
   if (error.status === 413) return new Refusal('too_large');
   if (error.status === 404) return new Refusal('not_found');
-  if (error.status >= 400 && error.status < 500) return invalid({ body: 'unreadable' });
+  if (error.status >= 400 && error.status < 500) return unreadableBody();
   log.error({ err: error }, 'request failed');
   return new Refusal(isPassingFailure(error) ? 'try_again' : 'internal');
 }

@@ -43,6 +43,20 @@ test('a repeated write gives its first answer for 24 hours, also while that is r
   await assertRefused(add(), 400, 'invalid', { plate: 'plate_taken' });
 });
 
+test('a repeat is the same whatever the order of its keys', async () => {
+  const user = await world.user();
+  const add = (body) => user.send('POST', '/api/vehicles', body, { 'Idempotency-Key': 'one' });
+  const first = await add(car);
+  assert.deepEqual((await add({ heightCm: car.heightCm, ...car })).body, first.body);
+  assert.notEqual((await add({ ...car, plate: 'EL54321' })).body.id, first.body.id);
+});
+
+test('an empty body of any type is no body', async () => {
+  const user = await world.user();
+  const headers = { 'Content-Type': 'text/plain' };
+  assert.equal((await user.send('PATCH', '/api/me', undefined, headers)).status, 200);
+});
+
 test('reads and writes are limited for each user', async () => {
   const [busy, neighbour] = [await world.user(), await world.user()];
   for (let i = 0; i < 20; i += 1)

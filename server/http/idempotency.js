@@ -19,6 +19,12 @@ function seal(secret, text) {
 const unseal = (secret, sealed) =>
   createDecipheriv('aes-256-ctr', secret, sealed.subarray(0, 16)).update(sealed.subarray(16));
 
+// The order of an object's keys does not make it another body.
+const inKeyOrder = (_, value) =>
+  typeof value === 'object' && value !== null && !Array.isArray(value)
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
+
 /** Gives a repeated write its first answer, unless that was a 5xx or a 429. */
 export function createIdempotency({ db, clock, sweep, log }) {
   sweep.add('forget idempotent answers', async (now) => {
@@ -59,8 +65,8 @@ export function createIdempotency({ db, clock, sweep, log }) {
     const key = req.get('Idempotency-Key');
     if (!key || isRead(req)) return next();
 
-    const request = JSON.stringify([req.user.id, key, req.method, req.originalUrl, req.body]);
-    const digest = createHash('sha512').update(request).digest();
+    const request = [req.user.id, key, req.method, req.originalUrl, req.body];
+    const digest = createHash('sha512').update(JSON.stringify(request, inKeyOrder)).digest();
     const [fingerprint, secret] = [digest.subarray(0, 32), digest.subarray(32)];
 
     const first = await claimOrAwait(fingerprint, req.user.id);
