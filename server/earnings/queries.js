@@ -47,7 +47,7 @@ export const spacesIn = (db, { ownerId, now, period }, limit, earnedOre, seq) =>
   db.query(
     `select e.*, s.title, s.seq, k.earned_ore
      from (select space_id, ${SUMS} from earnings_between($1, $3, $4, $2) group by space_id) e
-     join spaces s on s.id = e.space_id,
+     join spaces s on s.id = e.space_id and s.owner_id = $1,
      lateral (select upcoming_ore + waiting_ore + transferred_ore as earned_ore) k
      where $6::bigint is null or (k.earned_ore, s.seq) < ($6, $7::bigint)
      order by k.earned_ore desc, s.seq desc

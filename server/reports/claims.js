@@ -12,9 +12,11 @@ const OPEN_CLAIMS = `
 
 const DECIDERS = 'select from claim_deciders where booking_id = c.booking_id';
 
+// OFFSET 0 has the decider checked a claim at a time, until the page is full.
 export const claimsForAdmin = (db, { marketplaceId, viewerId }, limit, after) =>
   db.query(
-    `${OPEN_CLAIMS} and c.seq > $3 and exists (${DECIDERS} and marketplace_id = $1 and user_id = $2)
+    `${OPEN_CLAIMS} and c.marketplace_id = $1 and c.seq > $3
+       and exists (${DECIDERS} and user_id = $2 offset 0)
      order by c.seq limit $4`,
     [marketplaceId, viewerId, after ?? 0, limit],
   );

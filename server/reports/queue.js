@@ -12,10 +12,11 @@ const OPEN_REPORTS = `
   join users subject on subject.id = r.subject_id
   where r.status = 'open'`;
 
+// OFFSET 0 has the handler checked a report at a time, until the page is full.
 export const reportsForAdmin = (db, { marketplaceId, viewerId }, limit, after) =>
   db.query(
     `${OPEN_REPORTS} and r.marketplace_id = $1 and r.seq > $3
-       and exists (select from report_handlers where report_id = r.id and user_id = $2)
+       and exists (select from report_handlers where report_id = r.id and user_id = $2 offset 0)
      order by r.seq limit $4`,
     [marketplaceId, viewerId, after ?? 0, limit],
   );

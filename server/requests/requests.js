@@ -60,20 +60,20 @@ export const listOwnRequests = (db, driverId, limit, before) =>
     [driverId, limit, before],
   );
 
-// The index finds the requests near any of the owner's spaces. OFFSET 0 keeps the exact and
-// dearer check outside that sort, so that it stops when the page is full.
+// The index alone finds the requests near any of the owner's spaces. OFFSET 0 keeps their rows and
+// the exact check outside that sort, so that it stops when the page is full.
 const ANSWERABLE_PAGE = `${describe(`
   select (r).* from (
-    select r from parking_requests r
-    where status = 'open' and start_at > $2 and vehicle_id is not null
+    select id from parking_requests
+    where status = 'open' and start_at > $2
       and ($4::timestamptz is null or (start_at, seq) > ($4, $5))
       and bounds && (
         select box(point(min(lon), min(lat)), point(max(lon), max(lat)))
         from spaces where owner_id = $1 and active and removed_by is null
       )
     order by start_at, seq offset 0
-  ) near
-  where ${IS_ANSWERABLE} limit $3`)}
+  ) near, lateral (select r from parking_requests r where id = near.id offset 0) whole
+  where (r).vehicle_id is not null and ${IS_ANSWERABLE} limit $3`)}
   order by r.start_at, r.seq`;
 
 export const listAnswerableRequests = (db, ownerId, now, limit, ...after) =>

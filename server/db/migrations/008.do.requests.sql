@@ -26,7 +26,7 @@ create index on parking_requests (driver_id) where status = 'open';
 create index on parking_requests (vehicle_id);
 create index on parking_requests (start_at, seq) where status = 'open';
 create index on parking_requests (id) where status = 'open' and vehicle_id is null;
-create index on parking_requests using gist (bounds) where status = 'open';
+create index on parking_requests using gist (bounds) include (start_at, seq, id) where status = 'open';
 
 create table offers (
   id uuid primary key default gen_random_uuid(),

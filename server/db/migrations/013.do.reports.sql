@@ -26,11 +26,24 @@ select r.id as report_id, a.user_id
 from reports r
 join marketplace_admins a on a.marketplace_id = r.marketplace_id and a.user_id <> r.subject_id;
 
+-- A claim carries its marketplace, so that an admin's queue is read from an index.
+alter table claims add column marketplace_id uuid not null references marketplaces;
+create index on claims (marketplace_id, seq) where status = 'open';
+
+create function place_claim() returns trigger
+language plpgsql as $$
+begin
+  select s.marketplace_id into new.marketplace_id
+  from bookings b join spaces s on s.id = b.space_id where b.id = new.booking_id;
+  return new;
+end
+$$;
+create trigger place_claim before insert on claims for each row execute function place_claim();
+
 -- Who may decide each "I could not park", besides the operator.
 create view claim_deciders as
 select c.booking_id, c.status, a.marketplace_id, a.user_id
 from claims c
 join bookings b on b.id = c.booking_id
-join spaces s on s.id = b.space_id
 join marketplace_admins a
-  on a.marketplace_id = s.marketplace_id and a.user_id not in (b.driver_id, b.owner_id);
+  on a.marketplace_id = c.marketplace_id and a.user_id not in (b.driver_id, b.owner_id);

@@ -29,3 +29,6 @@ language sql stable as $$
   join space_access(driver) a on a.space_id = o.space_id
   where o.driver_id = driver and o.status = 'sent' and o.expires_at > at_time and a.is_offered
 $$;
+
+-- Finds one owner's spaces inside a request's area, for spaces_answering.
+create index on spaces using gist (owner_id, point(lon, lat));
