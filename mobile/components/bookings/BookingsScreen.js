@@ -14,6 +14,8 @@ import EmptyState from '../ui/EmptyState';
 import ListScreen from '../ui/ListScreen';
 import OsloTimeNote from '../ui/OsloTimeNote';
 import Segments from '../ui/Segments';
+import Stack from '../ui/Stack';
+import Text from '../ui/Text';
 import BookingCard from './BookingCard';
 import HeldCheckoutCard from './checkout/HeldCheckoutCard';
 
@@ -35,6 +37,18 @@ export default function BookingsScreen({ navigation }) {
 
   const top = (
     <>
+      <Stack row wrap spread>
+        <Text variant="title" heading>
+          {t('common.tabs.Bookings')}
+        </Text>
+        <Button
+          compact
+          variant="secondary"
+          icon="bullhorn-outline"
+          title={t('messaging.requests.mine')}
+          onPress={() => navigation.navigate('MyRequests')}
+        />
+      </Stack>
       {held.data?.map((checkout) => (
         <HeldCheckoutCard key={checkout.id} checkout={checkout} />
       ))}
@@ -67,7 +81,6 @@ export default function BookingsScreen({ navigation }) {
 
   return (
     <ListScreen
-      heading={t('common.tabs.Bookings')}
       query={query}
       onRefresh={held.refetch}
       top={top}

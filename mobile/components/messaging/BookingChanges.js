@@ -8,6 +8,9 @@ import Card from '../ui/Card';
 import Row from '../ui/Row';
 import Section from '../ui/Section';
 
+// The bookings themselves stand below, and must not be pushed off the screen.
+const SHOWN_CHANGES = 2;
+
 export default function BookingChanges() {
   const { t } = useTranslation();
   const format = useFormat();
@@ -20,12 +23,12 @@ export default function BookingChanges() {
   return (
     <Section title={t('messaging.changes.title')}>
       <Card rows>
-        {changes.map((change) => (
+        {changes.slice(0, SHOWN_CHANGES).map((change) => (
           <Row
             key={change.bookingId}
             icon="bell-outline"
             label={t(`messaging.changes.${change.status}`)}
-            detail={`${change.spaceTitle} · ${format.stay(change)}`}
+            detail={`${change.spaceTitle}\n${format.stay(change)}`}
             onPress={() => navigation.navigate('BookingDetail', { bookingId: change.bookingId })}
           />
         ))}

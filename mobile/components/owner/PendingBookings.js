@@ -40,7 +40,6 @@ export default function PendingBookings({ query }) {
             pill={
               <StatusPill
                 tone="waiting"
-                icon="timer-sand"
                 text={t('owner.pending.timeLeft', { time: timeLeft(booking) })}
               />
             }

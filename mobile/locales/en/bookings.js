@@ -53,7 +53,7 @@ export default {
       beforeDeadline: 'Cancel by {{deadline}} and you get everything back: {{total}}.',
       afterDeadline: 'After that you get only the fee back: {{fee}}.',
       deadlinePassed:
-        'The deadline for a full refund passed on {{deadline}}. If you cancel a confirmed booking, you get only the {{fee}} fee back.',
+        'This close to the start, you get only the {{fee}} fee back if you cancel a confirmed booking. The deadline for a full refund was {{deadline}}.',
       ownerCancels: 'If the owner cancels, you always get everything back.',
       needsApproval:
         'The owner must approve the booking. You are charged at once, and get everything back if it is not approved or the owner cancels.',
@@ -62,7 +62,7 @@ export default {
       title: 'Payment',
       heldFor: 'Not paid · held for {{time}}',
       resume: 'Finish paying',
-      timeLeft: 'left to pay in',
+      timeLeft: 'time left',
       toPay: 'to pay',
       holding:
         'We are holding the space for you. The booking is made when the payment has gone through.',

@@ -51,7 +51,7 @@ export default {
       title: 'Offer',
       view: 'View offer',
       waiting: 'Offers for you',
-      more: 'There are more offers here',
+      more: 'See more offers',
       hiddenSpace: 'The space is no longer available',
       distance: 'About {{distance}} away',
       owner: 'Owner',

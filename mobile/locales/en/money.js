@@ -19,7 +19,7 @@ export default {
       approve: 'Approve the payment',
     },
     lines: {
-      charge: { title: 'Payment', done: 'Paid {{time}}' },
+      charge: { title: 'Payment', done: '{{time}}' },
       refund: {
         title: 'Refund',
         on_its_way: 'On its way',

@@ -43,7 +43,7 @@ export default {
     card: {
       edit: 'Edit {{title}}',
       more: 'More for {{title}}',
-      perHour: 'per hour',
+      perHour: 'hourly price',
       upcoming: 'upcoming',
       thisMonth: 'this month',
       now: 'Parked now',

@@ -52,7 +52,7 @@ export default {
       beforeDeadline: 'Avbestiller du senest {{deadline}}, får du tilbake alt: {{total}}.',
       afterDeadline: 'Etter det får du bare tilbake gebyret: {{fee}}.',
       deadlinePassed:
-        'Fristen for full refusjon gikk ut {{deadline}}. Avbestiller du en bekreftet bestilling, får du bare tilbake gebyret på {{fee}}.',
+        'Så nær start får du bare tilbake gebyret på {{fee}} hvis du avbestiller en bekreftet bestilling. Fristen for full refusjon var {{deadline}}.',
       ownerCancels: 'Avbestiller utleier, får du alltid tilbake alt.',
       needsApproval:
         'Utleier må godkjenne bestillingen. Beløpet trekkes med én gang, og du får tilbake alt hvis den ikke blir godkjent eller utleier avbestiller.',
@@ -61,7 +61,7 @@ export default {
       title: 'Betaling',
       heldFor: 'Ikke betalt · holdes i {{time}}',
       resume: 'Fullfør betalingen',
-      timeLeft: 'igjen å betale på',
+      timeLeft: 'tid igjen',
       toPay: 'å betale',
       holding:
         'Vi holder av plassen til deg. Bestillingen blir til når betalingen har gått gjennom.',

@@ -122,7 +122,7 @@ export default {
     },
     calendar: {
       title: 'Ledige tider',
-      hint: 'Trykk på en dag for å parkere da.',
+      hint: 'Trykk for å velge dag.',
       previous: 'Forrige uke',
       next: 'Neste uke',
       allDay: 'Hele døgnet',

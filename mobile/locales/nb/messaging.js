@@ -7,7 +7,7 @@ export default {
       searchedArea: 'Der du søkte',
       radius: 'Hvor langt unna kan plassen være?',
       when: 'Når?',
-      whenHelp: 'Utleierne kan svare frem til starttidspunktet.',
+      whenHelp: 'Utleierne kan svare fram til starttidspunktet.',
       needsVehicle: 'Legg til et kjøretøy først.',
       note: 'Beskjed til utleierne (valgfritt)',
       privacy:
@@ -51,7 +51,7 @@ export default {
       title: 'Tilbud',
       view: 'Se tilbudet',
       waiting: 'Tilbud til deg',
-      more: 'Her finner du flere tilbud',
+      more: 'Se flere tilbud',
       hiddenSpace: 'Plassen er ikke lenger tilgjengelig',
       distance: 'Ca. {{distance}} unna',
       owner: 'Utleier',

@@ -18,7 +18,7 @@ export default {
       approve: 'Godkjenn betalingen',
     },
     lines: {
-      charge: { title: 'Betaling', done: 'Betalt {{time}}' },
+      charge: { title: 'Betaling', done: '{{time}}' },
       refund: {
         title: 'Refusjon',
         on_its_way: 'På vei',
@@ -77,12 +77,12 @@ export default {
         details_needed: {
           name: 'Ikke fullført',
           title: 'Oppsettet er ikke ferdig',
-          message: 'Du kan sette pris på plassene dine når Stripe har godkjent deg.',
+          message: 'Du kan ta betalt for plassene dine når Stripe har godkjent deg.',
         },
         active: {
           name: 'Aktiv',
           title: 'Du er klar til å få betalt',
-          message: 'Du kan sette pris på plassene dine.',
+          message: 'Du kan ta betalt for plassene dine.',
         },
         paused: {
           name: 'På pause',

@@ -43,9 +43,9 @@ export default {
     card: {
       edit: 'Rediger {{title}}',
       more: 'Flere valg for {{title}}',
-      perHour: 'per time',
+      perHour: 'timepris',
       upcoming: 'kommende',
-      thisMonth: 'denne måneden',
+      thisMonth: 'denne mnd.',
       now: 'Står der nå',
       next: 'Neste bestilling',
       unsaved: 'Ulagrede endringer',

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/useFormat';
-import { spacing } from '../../../theme';
-import Chip from '../../ui/Chip';
+import { sizes, spacing } from '../../../theme';
+import Icon from '../../ui/Icon';
 import OsloTimeNote from '../../ui/OsloTimeNote';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import Touchable from '../../ui/Touchable';
 
 function countOf({ spaces, hasMore, isStale, query }, t) {
   if (query.isError && !spaces) return t('common.loadFailed');
@@ -29,12 +30,16 @@ export default function ResultsHeading({ search, results, children }) {
         <OsloTimeNote at={search.stay.start} />
       </Stack>
       {results.spaces?.length > 1 && (
-        <Chip
-          icon="swap-vertical"
-          title={order}
+        <Touchable
+          style={styles.order}
           label={t('explore.results.orderLabel', { order })}
           onPress={() => search.setOrder(search.order === 'distance' ? 'total' : 'distance')}
-        />
+        >
+          <Icon name="swap-vertical" size={18} />
+          <Text variant="captionStrong" color="brand">
+            {order}
+          </Text>
+        </Touchable>
       )}
       {children}
     </Stack>
@@ -43,4 +48,5 @@ export default function ResultsHeading({ search, results, children }) {
 
 const styles = StyleSheet.create({
   heading: { paddingLeft: spacing.card, paddingRight: spacing.xs, paddingBottom: spacing.sm },
+  order: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });
