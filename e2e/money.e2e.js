@@ -83,10 +83,16 @@ testInBothLanguages(
     await page.getByRole('button', { name: '=1+1' }).first().click();
     await expect(lines).toHaveText([new RegExp(t('money.earnings.states.refunded'))]);
 
+    await lines.click();
+    await expect(page).toHaveURL(/\/bookings\/\w/);
+
     const history = await open(driver, '/payments');
     await expectText(history, t('money.refundReasons.cancelled'));
     await expect(history.getByText(money(4389), { exact: true })).toHaveCount(2);
     await inspect(history, 'payment-history');
+
+    await history.getByRole('button', { name: '=1+1' }).first().click();
+    await expect(history).toHaveURL(/\/bookings\/\w/);
 
     await history.goto('/earnings');
     await expectText(history, t('money.earnings.emptyTitle'));
