@@ -9,7 +9,7 @@ config.cacheVersion += apiUrl;
 
 // Only here is the platform known: the web app needs no address.
 config.resolver.resolveRequest = (context, name, platform) => {
-  if (platform !== 'web' && !hasServer) {
+  if (['ios', 'android'].includes(platform) && !hasServer) {
     throw new Error(
       "Set EXPO_PUBLIC_API_URL to the server's address, like https://parkering.example.no, " +
         'or run `npm run mobile` for the demo.',
