@@ -45,6 +45,7 @@ export async function createActivity({ product, standIn }, { people, spaces, now
 
   const thisHour = Math.floor(now / HOUR) * HOUR;
   await travelTo(thisHour - 2 * HOUR);
+  for (const person of [driver, owner]) await person.delete('/api/booking-changes');
   await book(
     driver,
     spaces.neighbours,
@@ -53,7 +54,6 @@ export async function createActivity({ product, standIn }, { people, spaces, now
   const upcoming = await book(driver, spaces.garage, hours(2, 17, 22));
   await say(driver, upcoming, 'Hei! Er det greit at jeg lader mens jeg står der?');
   await travelTo(now - 20 * MINUTE);
-  await say(owner, upcoming, 'Ja visst. Laderen henger på søylen til høyre.');
   await book(driver, spaces.courtyard, hours(4, 12, 18));
   await book(neighbours[2], spaces.courtyard, hours(3, 9, 12));
 
@@ -69,4 +69,6 @@ export async function createActivity({ product, standIn }, { people, spaces, now
     reason: 'wrong_info',
     text: 'Innkjørselen er fra sidegata, ikke der nålen står.',
   });
+  await travelTo(now - 5 * MINUTE);
+  await say(owner, upcoming, 'Ja visst. Laderen henger på søylen til høyre.');
 }
