@@ -62,7 +62,7 @@ const WALKS = {
     await take('admin');
     await page
       .getByRole('button', { name: t('community.admin.sections.pending.title') })
-      .first()
+      .filter({ hasText: /\d/ })
       .click();
     await take('applicants');
   },

@@ -40,6 +40,10 @@ export default function SpaceActions({ space }) {
 
   return (
     <>
+      {/* Above its button, since below it would open behind the tab bar. */}
+      {(isOpen || isLocked) && (
+        <SpaceMenu space={space} isLocked={isLocked} onPause={() => handleEdit('pause')} />
+      )}
       {!isLocked && (
         <Stack row gap="sm">
           <Button
@@ -59,15 +63,12 @@ export default function SpaceActions({ space }) {
           />
           <IconButton
             variant="grey"
-            icon={isOpen ? 'chevron-up' : 'dots-horizontal'}
+            icon={isOpen ? 'chevron-down' : 'dots-horizontal'}
             label={t('owner.card.more', { title: space.title })}
             aria-expanded={isOpen}
             onPress={() => setIsOpen(!isOpen)}
           />
         </Stack>
-      )}
-      {(isOpen || isLocked) && (
-        <SpaceMenu space={space} isLocked={isLocked} onPause={() => handleEdit('pause')} />
       )}
       {question && <ClashModal {...question} />}
     </>
