@@ -67,7 +67,6 @@ testInBothLanguages(
     await press(page, t('explore.filters.apply'));
     await expectCount(page, t, 1);
 
-    await page.clock.setSystemTime(oslo('2027-02-01 12:00'));
     await page.reload();
     await expectCount(page, t, 1);
     await press(page, t('explore.places.change', { place: markveien.address }));
@@ -208,7 +207,6 @@ test('a returning driver sees spaces after one request, and has paid after five 
   );
   const searches = [];
   page.on('request', (request) => isSearch(new URL(request.url())) && searches.push(request.url()));
-  await page.clock.setSystemTime(oslo('2027-02-01 12:00'));
   await page.addInitScript(() => {
     window.taps = 0;
     addEventListener('pointerdown', () => (window.taps += 1), true);

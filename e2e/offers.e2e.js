@@ -97,7 +97,6 @@ testInBothLanguages(
 
     const phone = page.context();
     await page.close();
-    await phone.clock.setSystemTime(world.product.clock.now());
     const relaunched = await phone.newPage();
     await relaunched.goto('/');
     await expect(
