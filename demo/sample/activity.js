@@ -1,11 +1,22 @@
 import { toIsoInterval } from '../../domain/intervals.js';
 import { HOUR, MINUTE, addDays, osloDate, osloInstant } from '../../domain/time.js';
 import { storeMessage } from '../../server/messages/send.js';
+import { bookingSteps } from '../booking.js';
 import { placeNamed } from './streets.js';
 
-/** Bookings in every state, with messages, requests, an offer and a report, lived through in order. */
-export async function createActivity({ product, standIn }, { people, spaces, now }) {
+/** Each is a day, counted from today, and what the driver and the owner said. */
+const EARLIER_STAYS = [
+  [-64, 'Hei! Er det lett å finne fram?', 'Ja, porten er rett ved bakeriet.'],
+  [-41, 'Kommer rundt åtte i morgen.', 'Fint, vaktmesteren vet om deg.'],
+  [-35, 'Går det med takboks? Bilen blir 195 høy.', 'Det går fint.'],
+  [-20, 'Samme plass som sist?', 'Ja, plass 3. Velkommen tilbake!'],
+  [-12, 'Må jeg ha med ladekabel?', 'Ja, type 2.'],
+];
+
+/** Bookings in every state, with messages, requests and work for the board, lived through in order. */
+export async function createActivity({ url, product }, { people, spaces, cooperative, now }) {
   const { driver, owner, neighbours } = people;
+  const { book } = bookingSteps(url);
   const at = (days, hour) => osloInstant(addDays(osloDate(now), days), hour * 60);
   const hours = (days, from, until) =>
     toIsoInterval({ start: at(days, from), end: at(days, until) });
@@ -15,54 +26,85 @@ export async function createActivity({ product, standIn }, { people, spaces, now
     await product.sweep.settle();
   }
 
-  async function book(by, space, stay) {
-    const order = { spaceId: space.id, vehicleId: by.vehicle.id, ...stay };
-    const { quoteVersion } = await by.post('/api/quotes', order);
-    const { id, clientSecret } = await by.post('/api/checkouts', {
-      ...order,
-      quoteVersion,
-      acceptTerms: true,
-    });
-    if (clientSecret) await standIn.pay({ clientSecret, outcome: 'success' });
-    return by.get(`/api/bookings/${(await by.get(`/api/checkouts/${id}`)).bookingId}`);
-  }
-
-  const act = (by, booking, action) => by.post(`/api/bookings/${booking.id}/${action}`, {});
+  const act = (by, booking, action, body = {}) =>
+    by.post(`/api/bookings/${booking.id}/${action}`, body);
   const say = (by, { conversationId }, text) =>
     product.db.tx((tx) =>
       storeMessage(tx, { conversationId, senderId: by.id, text, now: product.clock.now() }),
     );
 
-  for (const [i, days] of [-64, -41, -35, -20, -12].entries()) {
+  /** The driver and the owner of a booking or an offer speak in turn, and each reads the other. */
+  async function talk(subject, ...texts) {
+    const parties = [subject.driverId, subject.ownerId].map((id) =>
+      [driver, owner, ...neighbours].find((person) => person.id === id),
+    );
+    for (const [turn, text] of texts.entries()) {
+      const { message } = await say(parties[turn % 2], subject, text);
+      await parties[(turn + 1) % 2].post(`/api/conversations/${subject.conversationId}/read`, {
+        seq: message.seq,
+      });
+    }
+    return subject;
+  }
+
+  for (const [i, [days, ...texts]] of EARLIER_STAYS.entries()) {
     await travelTo(at(days - 1, 19));
-    await book(i % 2 ? driver : neighbours[i], spaces.garage, hours(days, 8, 13 + i));
+    const guest = i % 2 ? driver : neighbours[i];
+    await talk(await book(guest, spaces.garage, hours(days, 8, 13 + i)), ...texts);
   }
   await travelTo(at(-9, 10));
-  await act(owner, await book(driver, spaces.courtyard, hours(-7, 17, 22)), 'reject');
-  await act(driver, await book(driver, spaces.neighbours, hours(-6, 10, 14)), 'cancel');
-  await book(driver, spaces.free, hours(-4, 11, 15));
-  await book(neighbours[5], spaces.garage, hours(-2, 9, 16));
+  const refused = await book(driver, spaces.courtyard, hours(-7, 17, 22));
+  await talk(refused, 'Passer det den kvelden?', 'Beklager, da trenger jeg plassen selv.');
+  await act(owner, refused, 'reject');
+  const dropped = await book(driver, spaces.neighbours, hours(-6, 10, 14));
+  await talk(dropped, 'Møtet ble flyttet, så jeg må avbestille.', 'Helt i orden.');
+  await act(driver, dropped, 'cancel');
+  await talk(
+    await book(driver, spaces.free, hours(-4, 11, 15)),
+    'Takk for lånet!',
+    'Bare hyggelig.',
+  );
+  await talk(
+    await book(neighbours[5], spaces.garage, hours(-2, 9, 16)),
+    'Jeg kommer litt over ni.',
+  );
+  const thwarted = await book(neighbours[3], spaces.neighbours, hours(-1, 9, 12));
+  await travelTo(at(-1, 9) + 10 * MINUTE);
+  await act(neighbours[3], thwarted, 'claim', { text: 'Det sto en tilhenger på plassen.' });
 
   const thisHour = Math.floor(now / HOUR) * HOUR;
   await travelTo(thisHour - 2 * HOUR);
   for (const person of [driver, owner]) await person.delete('/api/booking-changes');
-  await book(
-    driver,
-    spaces.neighbours,
-    toIsoInterval({ start: thisHour - HOUR, end: thisHour + 4 * HOUR }),
+  const underWay = toIsoInterval({ start: thisHour - HOUR, end: thisHour + 4 * HOUR });
+  await talk(
+    await book(driver, spaces.neighbours, underWay),
+    'Er der om en times tid.',
+    'Supert. Koden til porten står i bestillingen.',
   );
   const upcoming = await book(driver, spaces.garage, hours(2, 17, 22));
-  await say(driver, upcoming, 'Hei! Er det greit at jeg lader mens jeg står der?');
+  await talk(upcoming, 'Hei! Er det greit at jeg lader mens jeg står der?');
+
   await travelTo(now - 20 * MINUTE);
-  await book(driver, spaces.courtyard, hours(4, 12, 18));
-  await book(neighbours[2], spaces.courtyard, hours(3, 9, 12));
+  await talk(
+    await book(driver, spaces.courtyard, hours(4, 12, 18)),
+    'Jeg skal i bursdag i gården.',
+  );
+  const asked = await book(neighbours[2], spaces.courtyard, hours(3, 9, 12));
+  await say(neighbours[2], asked, 'Hei! Skal til tannlegen rett over gata. Håper det passer.');
 
   const centre = placeNamed('Markveien', 30).location;
   const ask = (by, stay, note) =>
     by.post('/api/requests', { centre, radiusKm: 1, vehicleId: by.vehicle.id, note, ...stay });
   const request = await ask(driver, hours(6, 15, 23), 'Får besøk av foreldrene mine.');
-  await owner.post(`/api/requests/${request.id}/offers`, { spaceId: spaces.garage.id });
+  const offer = await owner.post(`/api/requests/${request.id}/offers`, {
+    spaceId: spaces.garage.id,
+  });
+  await talk(offer, 'Er det heis opp fra garasjen?', 'Ja, rett ved plassen.');
   await ask(neighbours[6], hours(5, 8, 16), 'Venter rørlegger, og trenger plass til bilen hans.');
+
+  const apply = (by, note) => by.post(`/api/marketplaces/${cooperative.id}/join`, { note });
+  await apply(neighbours[3], 'Leilighet H0302, oppgang B');
+  await apply(neighbours[4], 'Flytter inn i H0104 neste måned');
   await neighbours[4].post('/api/reports', {
     targetType: 'space',
     targetId: spaces.free.id,

@@ -13,7 +13,6 @@ export async function seedSample(demo) {
   await features.gazetteer.addAddresses(SAMPLE_ADDRESSES);
   clock.stopAt(now - 10 * WEEK);
   const people = await createPeople(demo);
-  const spaces = await createNeighbourhood(people);
-  await createActivity(demo, { people, spaces, now });
+  await createActivity(demo, { people, now, ...(await createNeighbourhood(people)) });
   clock.resume();
 }

@@ -32,7 +32,7 @@ const AREAS = {
 };
 
 async function createMarketplaces({ admin, driver, owner, neighbours }) {
-  const join = (person, { id }, note) => person.post(`/api/marketplaces/${id}/join`, { note });
+  const join = (person, { id }) => person.post(`/api/marketplaces/${id}/join`, {});
   const created = {};
   for (const [key, area] of Object.entries(AREAS)) {
     created[key] = await (key === 'condominium' ? neighbours[7] : admin).post(
@@ -50,12 +50,10 @@ async function createMarketplaces({ admin, driver, owner, neighbours }) {
       status: 'approved',
     });
   }
-  await join(neighbours[3], created.cooperative, 'Leilighet H0302, oppgang B');
-  await join(neighbours[4], created.cooperative, 'Flytter inn i H0104 neste måned');
   return created;
 }
 
-/** Four marketplaces and 60 spaces. Gives the spaces that the sample's bookings are for. */
+/** Four marketplaces and 60 spaces. Gives those that the sample's activity takes place in. */
 export async function createNeighbourhood(people) {
   const { owner, neighbours } = people;
   const { grunerlokka, centre, cooperative, condominium } = await createMarketplaces(people);
@@ -85,11 +83,12 @@ export async function createNeighbourhood(people) {
   };
   const list = (by, n, street, number, fields) =>
     listSpace(by, n, { ...open, ...placeNamed(street, number), ...fields });
-  return {
-    garage: await list(owner, 3, 'Markveien', 35, { priceOrePerHour: 3000 }),
+  await list(owner, 4, 'Toftes gate', 24, { windows: HOURS.atWork, active: false });
+  const spaces = {
     courtyard: await list(owner, 0, 'Torggata', 30, { priceOrePerHour: 2000, instantBook: false }),
-    paused: await list(owner, 4, 'Toftes gate', 24, { windows: HOURS.atWork, active: false }),
+    garage: await list(owner, 3, 'Markveien', 35, { priceOrePerHour: 3000 }),
     neighbours: await list(neighbours[0], 1, 'Storgata', 21, { priceOrePerHour: 2500 }),
     free: await list(neighbours[1], 2, 'Nordre gate', 9, { priceOrePerHour: 0 }),
   };
+  return { spaces, cooperative };
 }

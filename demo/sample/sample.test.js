@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { OSLO_CENTRE } from '../../domain/geo.js';
 import { startTestServer } from '../../testing/server.js';
+import { startSignIn } from '../../testing/signIn.js';
 import { stay } from '../../testing/world.js';
-import { seedSample } from './index.js';
+import { createClient } from '../client.js';
+import { SAMPLE_ACCOUNTS, seedSample } from './index.js';
 
 // The night of a clock change is the hardest day to be relative to.
 const world = await startTestServer({ now: '2027-03-28 03:10' });
@@ -29,6 +31,22 @@ test('the sample has 60 spaces, both kinds of marketplace and bookings in every 
     (await distinct('display_name', 'users')).filter((name) => !name.endsWith('Eksempel')),
     [],
   );
+});
+
+test('each sample account opens on something to read or do', async () => {
+  const [driver, owner, admin] = await Promise.all(
+    SAMPLE_ACCOUNTS.map(async ({ email, password }) =>
+      createClient(world.url, await startSignIn(world.url).token('authorize', { email, password })),
+    ),
+  );
+  for (const person of [driver, owner]) {
+    const { items } = await person.get('/api/conversations');
+    assert.ok(items.length > 5 && items.every(({ lastMessage }) => lastMessage));
+    assert.equal((await person.get('/api/badges')).unreadMessages, 1);
+  }
+  const { items } = await admin.get('/api/marketplaces', { scope: 'admin' });
+  const total = (count) => items.reduce((sum, marketplace) => sum + marketplace[count], 0);
+  assert.deepEqual(['pendingCount', 'openReportCount', 'openClaimCount'].map(total), [2, 1, 1]);
 });
 
 test("a newcomer finds spaces by night in the centre, and the sample's addresses", async () => {

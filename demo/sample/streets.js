@@ -1,6 +1,6 @@
 // Sample data. The street names are Oslo's, but their courses are sketches and the house numbers
 // are spread evenly along them.
-import { distanceM } from '../../domain/geo.js';
+import { planeAround } from '../../server/gazetteer/plane.js';
 
 /** Name, postcode, and the latitude and longitude of each bend. */
 const STREETS = [
@@ -52,21 +52,19 @@ const STREETS = [
 
 const HOUSE_SPACING_M = 32;
 const SETBACK_M = 11;
-const METRES_PER_DEGREE = { lat: 111_200, lon: 55_750 };
 
 /** Pairs of points that face each other across the street, from `a` to `b`. */
 function housesBetween(a, b) {
-  const length = distanceM(a, b);
+  const { toXy, toPoint } = planeAround(a);
+  const { x, y } = toXy(b);
+  const length = Math.hypot(x, y);
   const count = Math.round(length / HOUSE_SPACING_M);
-  const across = {
-    lat: (((b.lon - a.lon) * METRES_PER_DEGREE.lon) / length / METRES_PER_DEGREE.lat) * SETBACK_M,
-    lon: (((a.lat - b.lat) * METRES_PER_DEGREE.lat) / length / METRES_PER_DEGREE.lon) * SETBACK_M,
-  };
-  const at = (axis, i, side) =>
-    (a[axis] + ((b[axis] - a[axis]) * (i + 0.5)) / count + side * across[axis]).toFixed(6);
-  return Array.from({ length: count }, (_, i) =>
-    [-1, 1].map((side) => ({ lat: at('lat', i, side), lon: at('lon', i, side) })),
-  ).flat();
+  const setback = SETBACK_M / length;
+  return Array.from({ length: count }, (_, i) => (i + 0.5) / count).flatMap((along) =>
+    [-setback, setback].map((aside) =>
+      toPoint({ x: x * along - y * aside, y: y * along + x * aside }),
+    ),
+  );
 }
 
 /** In the gazetteer's plain columns. */
@@ -88,7 +86,7 @@ export const SAMPLE_ADDRESSES = STREETS.flatMap(([street, postcode, ...degrees])
 /** The `address` and `location` of a space at one of the sample's addresses. */
 export const placeAt = ({ street, number, lat, lon }) => ({
   address: `${street} ${number}, Oslo`,
-  location: { lat: Number(lat), lon: Number(lon) },
+  location: { lat, lon },
 });
 
 export const placeNamed = (street, number) =>
