@@ -209,7 +209,7 @@ test('a device in New York shows and picks Norwegian time', async ({ world, open
   await page.getByLabel('From, time').selectOption('10:00');
   await press(page, t('common.useTimes'));
   await confirmAndPay(page, t);
-  await expectRow(page, 'From', /Norwegian time.*15 Jun, 10:00/s);
+  await expectRow(page, 'From', /15 Jun, 10:00.*Norwegian time/s);
   await expectRow(page, 'Until', /15 Jun, 13:00/);
   const [booking] = (await driver.get('/api/bookings')).items;
   expect([booking.start, booking.end]).toEqual([

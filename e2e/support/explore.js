@@ -1,12 +1,9 @@
 import { OSLO_CENTRE } from '../../domain/geo.js';
-
-const METRES_PER_DEGREE = { lat: 111_195, lon: 55_740 };
+import { planeAround } from '../../server/gazetteer/plane.js';
 
 /** The point so many metres north and east of Oslo's centre. */
-export const fromCentre = (northM, eastM = 0) => ({
-  lat: OSLO_CENTRE.lat + northM / METRES_PER_DEGREE.lat,
-  lon: OSLO_CENTRE.lon + eastM / METRES_PER_DEGREE.lon,
-});
+export const fromCentre = (northM, eastM = 0) =>
+  planeAround(OSLO_CENTRE).toPoint({ x: eastM, y: northM });
 
 /** Lists spaces in one open marketplace round Oslo's centre, each with its own fields. */
 export async function listSpaces(world, listings) {

@@ -1,9 +1,11 @@
 import path from 'node:path';
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { withLargeText } from './largeText.js';
 
 export const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
+const LEAST_SCROLL_AREA = 100;
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 
 /** Texts that are cut off or run past the screen's edge, and keys shown in place of texts. */
@@ -35,27 +37,43 @@ async function findViolations(page) {
   );
 }
 
+/** Scrolling areas that the bars around them have squeezed too thin to read in. */
+function findSqueezed(least) {
+  return [...document.querySelectorAll('[tabindex="0"]')]
+    .filter(
+      (area) => area.checkVisibility() && /auto|scroll/.test(getComputedStyle(area).overflowY),
+    )
+    .filter(
+      (area) => area.clientHeight > 0 && area.clientHeight < Math.min(least, area.scrollHeight),
+    )
+    .map((area) => `${area.clientHeight} high: ${area.textContent.slice(0, 60)}`);
+}
+
+const expectNone = (find, message, timeout = 5000) =>
+  expect.configure({ soft: true }).poll(find, { message, timeout }).toEqual([]);
+
+async function savePicture(page, name) {
+  if (!process.env.SCREENSHOTS) return;
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: path.join(process.env.SCREENSHOTS, `${name}.png`) });
+}
+
+async function checkLayout(page, name) {
+  await savePicture(page, name);
+  await expectNone(() => page.evaluate(findBadTexts), `${name}: clipped`);
+  await expectNone(() => page.evaluate(findSqueezed, LEAST_SCROLL_AREA), `${name}: squeezed`);
+}
+
 /**
  * Checks the screen in front for WCAG 2.1 A and AA violations, and for clipped text at both phone
- * sizes. With SCREENSHOTS set to a folder, it also saves a picture at each size.
+ * sizes and at 200% text size. With SCREENSHOTS set to a folder, it also saves a picture of each.
  */
 export async function inspect(page, name) {
-  const language = await page.getAttribute('html', 'lang');
-  for (const size of [SMALL_PHONE, PHONE]) {
-    await page.setViewportSize(size);
-    if (process.env.SCREENSHOTS) {
-      await page.waitForTimeout(500);
-      await page.screenshot({
-        path: path.join(process.env.SCREENSHOTS, `${name}.${language}.${size.width}.png`),
-      });
-    }
-    await expect
-      .configure({ soft: true })
-      .poll(() => page.evaluate(findBadTexts), { message: `${name}: clipped`, timeout: 5000 })
-      .toEqual([]);
-  }
-  await expect
-    .configure({ soft: true })
-    .poll(() => findViolations(page), { message: `${name}: axe`, timeout: 20_000 })
-    .toEqual([]);
+  const prefix = `${name}.${await page.getAttribute('html', 'lang')}`;
+  await page.setViewportSize(SMALL_PHONE);
+  await checkLayout(page, `${prefix}.${SMALL_PHONE.width}`);
+  await withLargeText(page, () => checkLayout(page, `${prefix}.large`));
+  await page.setViewportSize(PHONE);
+  await checkLayout(page, `${prefix}.${PHONE.width}`);
+  await expectNone(() => findViolations(page), `${name}: axe`, 20_000);
 }

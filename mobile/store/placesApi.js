@@ -3,7 +3,7 @@ import { api } from './api';
 export const placesApi = api.injectEndpoints({
   endpoints: (build) => ({
     placeSuggestions: build.query({
-      query: (params) => ({ url: '/api/places', params }),
+      query: ({ limit = 8, ...params }) => ({ url: '/api/places', params: { ...params, limit } }),
       transformResponse: (page) => page.items,
     }),
     /** Takes `{lat, lon}` and gives `{place}`. */

@@ -20,7 +20,7 @@ export default function AnswerButtons({ booking: { id, totalOre } }) {
   });
 
   return (
-    <Stack row>
+    <Stack row wrap>
       <Button
         grow
         writes

@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
   primary: { backgroundColor: colors.brand, ...shadows.button },
   secondary: { borderWidth: 1.5, borderColor: colors.brand },
   compact: { minHeight: sizes.touch, paddingHorizontal: spacing.card },
-  grow: { flex: 1 },
+  grow: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
   title: { flexShrink: 1 },
 });

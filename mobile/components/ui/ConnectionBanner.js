@@ -8,6 +8,7 @@ import { selectTrouble, selectUpdatedAt } from '../../store/connectionSlice';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import { now } from '../../utils/serverClock';
 import Icon from './Icon';
+import Pinned from './Pinned';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -21,7 +22,7 @@ export default function ConnectionBanner({ style }) {
 
   const when = (at) => (osloDate(at) === osloDate(now()) ? format.time(at) : format.dayTime(at));
   return (
-    <View role="status" style={[styles.banner, style]}>
+    <Pinned role="status" style={[styles.banner, style]}>
       <Icon name="cloud-off-outline" color="onBrand" />
       <View style={styles.text}>
         <Text variant="bodyStrong" color="onBrand">
@@ -38,7 +39,7 @@ export default function ConnectionBanner({ style }) {
           {t('common.retry')}
         </Text>
       </Touchable>
-    </View>
+    </Pinned>
   );
 }
 

@@ -34,6 +34,6 @@ export default function DateTimeField({ label, value, min, max, reason, onChange
 
 const styles = StyleSheet.create({
   inputs: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  date: { flexGrow: 3, flexBasis: 160 },
-  time: { flexGrow: 1, flexBasis: 104 },
+  date: { flexGrow: 3, minWidth: 160, maxWidth: '100%' },
+  time: { flexGrow: 1, minWidth: 104 },
 });

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import IconButton from './IconButton';
+import Pinned from './Pinned';
 import Text from './Text';
 
 /** A modal card, shown while it is mounted. A tap beside it does not close it, so no typing is lost. */
@@ -26,7 +27,7 @@ export default function Dialog({ title, onClose, footer, children }) {
             { marginTop: top + spacing.card, marginBottom: bottom + spacing.card },
           ]}
         >
-          <View style={styles.header}>
+          <Pinned style={styles.header}>
             <Text variant="title" heading style={styles.title}>
               {title}
             </Text>
@@ -37,7 +38,7 @@ export default function Dialog({ title, onClose, footer, children }) {
               label={t('common.close')}
               onPress={onClose}
             />
-          </View>
+          </Pinned>
           <ScrollView
             tabIndex={0}
             contentContainerStyle={styles.content}
@@ -45,7 +46,7 @@ export default function Dialog({ title, onClose, footer, children }) {
           >
             {children}
           </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <Pinned style={styles.footer}>{footer}</Pinned> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -29,5 +29,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.small,
     backgroundColor: colors.panel,
   },
-  figure: { flexGrow: 1, flexBasis: 80 },
+  figure: { flexGrow: 1, minWidth: '28%', maxWidth: '100%' },
 });

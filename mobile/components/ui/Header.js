@@ -9,6 +9,7 @@ import { brandAlpha, sizes, spacing } from '../../theme';
 import Frosted from './Frosted';
 import IconButton from './IconButton';
 import Logo from './Logo';
+import Pinned from './Pinned';
 import Text from './Text';
 
 /** The logo and wordmark, or with a `title` a way back. `action` is `{icon, label, onPress}`. */
@@ -23,7 +24,7 @@ export default function Header({ title, action, onBack }) {
       <Frosted>
         <LinearGradient colors={[brandAlpha(0.5), brandAlpha(0)]} style={StyleSheet.absoluteFill} />
       </Frosted>
-      <View style={[styles.bar, title === undefined && styles.branded]}>
+      <Pinned style={[styles.bar, title === undefined && styles.branded]}>
         {title === undefined ? (
           <Logo />
         ) : (
@@ -35,13 +36,12 @@ export default function Header({ title, action, onBack }) {
           variant={title === undefined ? 'wordmark' : 'title'}
           color="wordmark"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
           style={styles.title}
         >
           {title ?? PRODUCT_NAME}
         </Text>
         {action && <IconButton {...action} />}
-      </View>
+      </Pinned>
     </View>
   );
 }

@@ -23,17 +23,23 @@ export default function Row({
     <Container {...props} {...(onPress && { onPress })} style={styles.row}>
       {icon && <Icon name={icon} color={destructive ? 'destructive' : 'brand'} />}
       <View style={[styles.content, !last && styles.hairline]}>
-        <View style={[styles.label, value === undefined && styles.alone]}>
-          <Text variant="row" color={destructive ? 'destructive' : plainColor}>
-            {label}
-          </Text>
+        <View style={styles.texts}>
+          <View style={styles.line}>
+            <Text
+              variant="row"
+              color={destructive ? 'destructive' : plainColor}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            {value !== undefined && (
+              <Text variant="rowStrong" color={valueColor} style={styles.value}>
+                {value}
+              </Text>
+            )}
+          </View>
           {detail ? <Text variant="caption">{detail}</Text> : null}
         </View>
-        {value !== undefined && (
-          <Text variant="rowStrong" color={valueColor} style={styles.value}>
-            {value}
-          </Text>
-        )}
         {children}
         {onPress && <Icon name="chevron-right" color="outline" />}
       </View>
@@ -52,7 +58,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   hairline: { borderBottomWidth: 1, borderBottomColor: colors.hairline },
-  label: { flexGrow: 1, maxWidth: '64%' },
-  alone: { flex: 1, maxWidth: '100%' },
+  texts: { flex: 1 },
+  // A value that does not fit beside its label goes under it.
+  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  label: { flexShrink: 1 },
   value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
 });

@@ -6,6 +6,7 @@ import { useChrome } from '../../hooks/useChrome';
 import { colors, spacing } from '../../theme';
 import ConnectionBanner from './ConnectionBanner';
 import Header from './Header';
+import Pinned from './Pinned';
 
 /**
  * The header, the page and a `footer` that stays above the keyboard. Children fill the page from
@@ -34,7 +35,7 @@ export default function ScreenFrame({
         />
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottom + spacing.field }]}>{footer}</View>
+        <Pinned style={[styles.footer, { paddingBottom: bottom + spacing.field }]}>{footer}</Pinned>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -11,7 +11,7 @@ export default function ValuePill({ label, text, icon, onPress, children }) {
   const content = (
     <>
       {icon && <Icon name={icon} size={18} />}
-      <Text aria-hidden variant="row" numberOfLines={1} style={styles.text}>
+      <Text aria-hidden variant="row" style={styles.text}>
         {text}
       </Text>
       {!icon && <Icon name="chevron-down" color="secondary" />}
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.input,
   },
   focused: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.brand },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
