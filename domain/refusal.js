@@ -41,3 +41,14 @@ export function found(value) {
   if (!value) throw new Refusal('not_found');
   return value;
 }
+
+/** The code with which a check is refused, or null if it passes. Other errors are thrown. */
+export async function refusalCodeOf(check) {
+  try {
+    await check;
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error.code;
+    throw error;
+  }
+}

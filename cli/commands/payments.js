@@ -1,6 +1,6 @@
 import { id, parse, record } from '../../domain/schemas/fields.js';
 import { osloDate } from '../../domain/time.js';
-import { isStripeError } from '../../server/payments/calls.js';
+import { isStripeError } from '../../server/payouts/stripeFailures.js';
 import { problemsAt } from '../../server/reconcile/queries.js';
 import { UsageError } from '../../server/usageError.js';
 import { withProduct } from '../context.js';

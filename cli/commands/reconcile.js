@@ -1,6 +1,6 @@
 import { calendarDate, parse, record } from '../../domain/schemas/fields.js';
 import { osloInstant } from '../../domain/time.js';
-import { isStripeError } from '../../server/payments/calls.js';
+import { isStripeError } from '../../server/payouts/stripeFailures.js';
 import { describeReport } from '../../server/reconcile/describe.js';
 import { reconcile } from '../../server/reconcile/index.js';
 import { UsageError } from '../../server/usageError.js';

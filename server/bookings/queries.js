@@ -25,11 +25,9 @@ const detailed = (source) => `
 
 function readDetailed(row) {
   const { payment } = row;
-  const isRefundable =
-    payment !== null &&
-    payment.promisedOre < payment.amountOre &&
-    !payment.disputes.some(({ status }) => status === 'lost');
-  return { ...withStay(row), isRefundable };
+  const isWithUs = payment !== null && !payment.disputes.some(({ status }) => status === 'lost');
+  const refundableOre = isWithUs ? Math.max(0, payment.amountOre - payment.promisedOre) : 0;
+  return { ...withStay(row), refundableOre, isRefundable: refundableOre > 0 };
 }
 
 const OWN_BOOKING = 'select * from bookings where id = $1 and $2 in (driver_id, owner_id)';

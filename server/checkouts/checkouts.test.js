@@ -160,6 +160,13 @@ test('a driver is one customer at Stripe, so that saved cards come back', async 
   assert.ok((await read(first)).customerSessionClientSecret);
 });
 
+test('a driver whose customer was removed at Stripe can pay again', async () => {
+  const { customerId } = await world.checkout(driver, space, MORNING);
+  await standIn.client.customers.del(customerId);
+  await assertRefused(confirm(driver, world.order(driver, space, EVENING)), 503, 'try_again');
+  assert.equal((await world.book(driver, space, EVENING)).status, 'confirmed');
+});
+
 test('after a decline, another card books it', async () => {
   const checkout = await world.checkout(driver, space, MORNING);
   await world.pay(checkout, 'decline');

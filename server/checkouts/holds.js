@@ -49,13 +49,17 @@ export async function clearHours(tx, { spaceId, startAt, endAt }, now) {
   await endHolds(tx, holds, 'replaced', now);
 }
 
-export const endLapsedHolds = (db, now) =>
+/** Ends the holds whose time is up, and those whose offer is gone, before anyone pays in vain. */
+export const endDueHolds = (db, now) =>
   db.tx(async (tx) => {
-    const lapsed = await tx.query(
-      `select id from checkouts where status = 'held' and expires_at <= $1
+    const due = await tx.query(
+      `select id from checkouts c
+       where status = 'held' and (expires_at <= $1 or offer_id is not null and not exists (
+         select from honoured_offers($1) where id = c.offer_id offset 0
+       ))
        order by expires_at limit ${BATCH} for no key update skip locked`,
       [now],
     );
-    await endHolds(tx, lapsed, 'lapsed', now);
-    return lapsed.length;
+    await endHolds(tx, due, 'offer_ended', now);
+    return due.length;
   });

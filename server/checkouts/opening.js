@@ -2,6 +2,7 @@
 import { HOLD_TIME } from '../../domain/booking.js';
 import { Refusal } from '../../domain/refusal.js';
 import { insertRow } from '../db/columns.js';
+import { lockOffer, orderFromOffer, readOffer } from '../requests/offers.js';
 import { clearHours, endHolds, holdSlot, lockSale } from './holds.js';
 import { assessOrder } from './quotes.js';
 
@@ -40,17 +41,16 @@ const isSameStay = (checkout, order) =>
   checkout.vehicleId === order.vehicleId &&
   checkout.offerId === (order.offerId ?? null);
 
-export function createOpening({ db, clock, stripe, requests }, book) {
-  async function orderFromOffer(tx, input, lock) {
-    const offer = await requests.offerForCheckout(tx, { ...input, now: clock.now(), lock });
-    return { ...offer, ...input };
-  }
-
+export function createOpening({ db, clock, stripe }, book) {
   async function lockOrder(tx, input) {
+    const { driverId, offerId } = input;
     // One checkout at a time for each driver, so that the limits hold.
-    await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [input.driverId]);
-    await lockSale(tx, input.offerId ? await orderFromOffer(tx, input, false) : input);
-    return input.offerId ? orderFromOffer(tx, input, true) : input;
+    await tx.query('select pg_advisory_xact_lock(hashtextextended($1, 0))', [driverId]);
+    const { spaceId } = offerId ? await readOffer(tx, driverId, offerId) : input;
+    await lockSale(tx, { driverId, spaceId });
+    if (!offerId) return input;
+    const offer = await lockOffer(tx, driverId, offerId);
+    return { ...input, ...orderFromOffer(offer, driverId, clock.now()) };
   }
 
   async function hold(tx, checkout) {

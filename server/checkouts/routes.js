@@ -4,7 +4,7 @@ import { parse } from '../../domain/schemas/fields.js';
 import { requireProfile } from '../accounts/index.js';
 import { listPage } from '../http/paging.js';
 import { createRouter } from '../http/router.js';
-import { ifStripeFails, tryAgain } from '../payouts/routes.js';
+import { ifStripeFails, tryAgain } from '../payouts/stripeFailures.js';
 import { endHolds, isRunning } from './holds.js';
 import { presentCheckout } from './present.js';
 import { assessOrder } from './quotes.js';

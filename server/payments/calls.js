@@ -1,13 +1,12 @@
 // A call that is owed to Stripe is a row with a due time, a count of attempts and a stored key.
 import { MINUTE } from '../../domain/time.js';
+import { isStripeError } from '../payouts/stripeFailures.js';
 
 const BATCH = 8;
 // A worker that has not finished by then is taken to have died.
 const LEASE_MS = 30_000;
 // After these, a call is tried once a minute.
 const QUICK_ATTEMPTS = 100;
-
-export const isStripeError = (error) => Boolean(error.type?.startsWith('Stripe'));
 
 /** Stripe understood the call and said no, so the same call will never work. */
 export const isRefusedByStripe = (error) => error.type === 'StripeInvalidRequestError';

@@ -39,22 +39,37 @@ export function createIntents({ db, clock, stripe }) {
 
   const retrieve = (intentId) => stripe.paymentIntents.retrieve(intentId);
 
+  async function createAtStripe(payment) {
+    const params = {
+      amount: payment.amountOre,
+      currency: 'nok',
+      customer: await customerOf(payment.driverId),
+      allowed_payment_method_types: ['card'],
+      transfer_group: payment.id,
+      metadata: { paymentId: payment.id, checkoutId: payment.checkoutId },
+    };
+    try {
+      return await callWithKey(db, 'payments', payment, (options) =>
+        stripe.paymentIntents.create(params, options),
+      );
+    } catch (error) {
+      // Removed in Stripe's dashboard. The driver's next try makes a new one.
+      if (error.code === 'resource_missing' && error.param === 'customer') {
+        await db.query(
+          'update users set stripe_customer_id = null where id = $1 and stripe_customer_id = $2',
+          [payment.driverId, params.customer],
+        );
+      }
+      throw error;
+    }
+  }
+
   return {
     retrieve,
 
     /** Only the secret of the stored intent is ever given out, so no other can be paid. */
     async create(payment, holdEnd) {
-      const params = {
-        amount: payment.amountOre,
-        currency: 'nok',
-        customer: await customerOf(payment.driverId),
-        allowed_payment_method_types: ['card'],
-        transfer_group: payment.id,
-        metadata: { paymentId: payment.id, checkoutId: payment.checkoutId },
-      };
-      const intent = await callWithKey(db, 'payments', payment, (options) =>
-        stripe.paymentIntents.create(params, options),
-      );
+      const intent = await createAtStripe(payment);
       const stored = await db.one(
         `update payments set processor_intent_id = coalesce(processor_intent_id, $2),
            due_at = coalesce(due_at, $3)

@@ -12,6 +12,9 @@ const REFUND_PROGRESS = ['void', 'owed', 'pending', 'succeeded', 'failed', 'paid
 const REFUND_STATUS = { succeeded: 'succeeded', failed: 'failed', canceled: 'failed' };
 const DISPUTE_STATUS = { lost: 'lost', won: 'won', warning_closed: 'won', prevented: 'won' };
 
+/** `open`, `won` or `lost`, for one of Stripe's disputes. */
+export const disputeStatus = ({ status }) => DISPUTE_STATUS[status] ?? 'open';
+
 /** Our row for one of Stripe's refunds. One made in Stripe's dashboard gets a row here. */
 async function rowOfRefund(tx, paymentId, refund, now) {
   const known = await tx.one(
@@ -40,8 +43,9 @@ async function recordRefund(tx, paymentId, refund, now) {
   return true;
 }
 
-async function recordDispute(tx, paymentId, { id, amount, reason, status: stripeStatus }, now) {
-  const status = DISPUTE_STATUS[stripeStatus] ?? 'open';
+async function recordDispute(tx, paymentId, dispute, now) {
+  const { id, amount, reason } = dispute;
+  const status = disputeStatus(dispute);
   const changed = await tx.one(
     `insert into disputes
        (processor_dispute_id, payment_id, amount_ore, reason, status, closed_at, created_at)
@@ -59,8 +63,10 @@ async function recordDispute(tx, paymentId, { id, amount, reason, status: stripe
     const entry = { kind: 'chargeback', processorId: id, paymentId, amountOre: amount };
     await enterInLedger(tx, entry, now);
   }
+  // Stripe may have kept a refusal from during the dispute under the old key.
   await tx.query(
-    "update refunds set due_at = $2 where payment_id = $1 and status = 'owed' and due_at is null",
+    `update refunds set due_at = $2, idempotency_key = default
+     where payment_id = $1 and status = 'owed' and due_at is null`,
     [paymentId, now],
   );
   return true;
@@ -118,7 +124,8 @@ export function createOutcomes({ db, clock, stripe, notifications }) {
       stripe.refunds.list(filter),
       stripe.disputes.list(filter),
     ]);
-    await record(id, { refunds: refunds.data, disputes: disputes.data });
+    // Stripe lists the newest first, and a repeat can only meet a refund recorded before it.
+    await record(id, { refunds: refunds.data.toReversed(), disputes: disputes.data });
   }
 
   return { record, inquire };

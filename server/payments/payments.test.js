@@ -130,6 +130,17 @@ for (const [status, refunds] of Object.entries({ won: [6600], lost: [] })) {
   });
 }
 
+test('a refund that was refused unheard during a dispute is made once that is won', async () => {
+  await standIn.setWebhooks({ mode: 'never' });
+  const { id } = await dispute();
+  await standIn.setFault({ fault: 'timeout_after', only: 'POST /v1/refunds', times: 1 });
+  await cancel();
+  await product.sweep.settle();
+  await standIn.closeDispute({ id, status: 'won' });
+  await world.setClock('2027-06-10 13:00');
+  assert.deepEqual([(await atStripe()).refunds, await problems()], [[6600], []]);
+});
+
 test('rent waits while the owner cannot be paid', async () => {
   const { accountId: id } = await product.features.payouts.refresh(owner.id);
   await standIn.setAccount({ id, state: 'paused' });
@@ -158,8 +169,31 @@ test('a transfer that Stripe refuses is left for the operator', async () => {
 test('a refund made at Stripe is recorded, and nothing is refunded beyond the charge', async () => {
   await refundInDashboard(1000);
   await product.sweep.settle();
-  assert.equal((await cancel()).payment.refundedOre, 6600);
+  const path = `/api/bookings/${booking.id}`;
+  assert.equal((await driver.get(path)).cancelRefundOre, 5600);
+  const cancelled = await driver.post(`${path}/cancel`, { expectedRefundOre: 5600 });
+  assert.equal(cancelled.payment.refundedOre, 6600);
   assert.deepEqual((await atStripe()).refunds, [1000, 5600]);
+});
+
+test('a refund repeated at Stripe counts once, though the first one’s failure is unheard of', async () => {
+  const { id } = await refundInDashboard(3300);
+  await product.sweep.settle();
+  await standIn.setWebhooks({ mode: 'never' });
+  await standIn.settleRefund({ id, status: 'failed' });
+  await standIn.setWebhooks({ mode: 'once' });
+  await refundInDashboard(3300);
+  await product.sweep.settle();
+  await world.setClock(RENT_DUE);
+  assert.deepEqual([(await atStripe()).transfers, await problems()], [[3300], []]);
+});
+
+test('a refund made, failed and repeated at Stripe with no webhook is not made a third time', async () => {
+  await standIn.setWebhooks({ mode: 'never' });
+  await standIn.settleRefund({ id: (await refundInDashboard(1000)).id, status: 'failed' });
+  await refundInDashboard(1000);
+  await retry();
+  assert.deepEqual([(await atStripe()).refunds, await problems()], [[1000, 1000], []]);
 });
 
 async function failLateRefund(mode = 'once') {

@@ -1,22 +1,9 @@
-import Stripe from 'stripe';
-import { Refusal } from '../../domain/refusal.js';
 import { oneOf, parse, record } from '../../domain/schemas/fields.js';
 import { requireProfile } from '../accounts/index.js';
 import { createRouter } from '../http/router.js';
+import { ifStripeFails, tryAgain } from './stripeFailures.js';
 
 const onboardingSchema = record({ client: oneOf(['app', 'web']).default('app') });
-
-/** Handles a failed call to Stripe with `otherwise`, and lets any other error pass. */
-export const ifStripeFails = (log, otherwise) => (error) => {
-  if (!(error instanceof Stripe.errors.StripeError)) throw error;
-  const { type, code, requestId } = error;
-  log.warn({ stripe: { type, code, requestId } }, 'a call to Stripe failed');
-  return otherwise();
-};
-
-export function tryAgain() {
-  throw new Refusal('try_again', 'Stripe did not answer');
-}
 
 export function payoutRoutes({ log }, accounts) {
   const orTryAgain = ifStripeFails(log, tryAgain);

@@ -2,7 +2,7 @@ import express from 'express';
 import { found, invalid } from '../../domain/refusal.js';
 import { MAX_BODY_BYTES } from '../http/body.js';
 import { createRouter } from '../http/router.js';
-import { ifStripeFails, tryAgain } from './routes.js';
+import { ifStripeFails, tryAgain } from './stripeFailures.js';
 
 /** A thin event only names an account. Its state is fetched, so order and repeats cannot matter. */
 export function accountWebhook({ db, stripe, settings, log }, accounts) {

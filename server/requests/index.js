@@ -1,6 +1,5 @@
 import { createLifecycle } from './lifecycle.js';
 import { offerRoutes } from './offerRoutes.js';
-import { offerForCheckout } from './offers.js';
 import { requestRoutes } from './requestRoutes.js';
 
 export function createRequests(services) {
@@ -9,7 +8,6 @@ export function createRequests(services) {
   services.sweep.add('close requests', lifecycle.closeDueRequests);
   return {
     api: [requestRoutes({ ...services, lifecycle }), offerRoutes({ ...services, lifecycle })],
-    offerForCheckout,
     fulfil: lifecycle.fulfil,
     applyBlock: lifecycle.applyBlock,
   };

@@ -4,29 +4,32 @@ const BATCH = 200;
 
 /** How offers and requests end. A request's row is locked before any of its offers. */
 export function createLifecycle({ db, notifications }) {
-  async function endOffers(tx, status, condition, params) {
-    const ended = await tx.query(
-      `update offers set status = $1 where status = 'sent' and ${condition} returning *`,
-      [status, ...params],
-    );
-    for (const { id, driverId, ownerId } of ended) {
+  async function setStatus(tx, status, condition, params) {
+    const changed = await tx.query(`update offers set status = $1 where ${condition} returning *`, [
+      status,
+      ...params,
+    ]);
+    for (const { id, driverId, ownerId } of changed) {
       notifications.notify(tx, [driverId, ownerId], 'offer:status', { offerId: id, status });
     }
-    return ended;
+    return changed;
   }
 
-  const endOffer = (tx, offerId, status) => endOffers(tx, status, 'id = $2', [offerId]);
+  /** For a caller that holds the offer's lock and has checked its status. */
+  const endOffer = (tx, offerId, status) => setStatus(tx, status, 'id = $2', [offerId]);
+
+  const expireSent = (tx, condition, params) =>
+    setStatus(tx, 'expired', `status = 'sent' and ${condition}`, params);
 
   async function closeRequest(tx, requestId, status) {
     await tx.query('update parking_requests set status = $2 where id = $1', [requestId, status]);
-    await endOffers(tx, 'expired', 'request_id = $2', [requestId]);
+    await expireSent(tx, 'request_id = $2', [requestId]);
   }
 
   return {
     endOffer,
     closeRequest,
 
-    /** For a caller that holds the locks of `offerForCheckout`. */
     async fulfil(tx, offerId) {
       const [offer] = await endOffer(tx, offerId, 'accepted');
       await closeRequest(tx, offer.requestId, 'fulfilled');
@@ -40,14 +43,14 @@ export function createLifecycle({ db, notifications }) {
          order by id for no key update`,
         [pair],
       );
-      await endOffers(tx, 'expired', 'driver_id = any($2) and owner_id = any($2)', [pair]);
+      await expireSent(tx, 'driver_id = any($2) and owner_id = any($2)', [pair]);
     },
 
     expireOffers: (now) =>
       db.tx(async (tx) => {
         const due = `id = any(array(select id from offers where status = 'sent' and expires_at <= $2
           limit ${BATCH} for no key update skip locked))`;
-        return (await endOffers(tx, 'expired', due, [now])).length;
+        return (await expireSent(tx, due, [now])).length;
       }),
 
     closeDueRequests: (now) =>

@@ -1,4 +1,4 @@
-import { Refusal, found } from '../../domain/refusal.js';
+import { Refusal, found, refusalCodeOf } from '../../domain/refusal.js';
 import { DAY } from '../../domain/time.js';
 import { personJson } from '../accounts/present.js';
 import { insertRow } from '../db/columns.js';
@@ -62,15 +62,13 @@ export async function lockOffer(tx, viewerId, offerId) {
 }
 
 /** What a checkout needs of an offer that this driver can still accept. */
-export async function offerForCheckout(db, { offerId, driverId, now, lock }) {
-  const offer = await (lock ? lockOffer : readOffer)(db, driverId, offerId);
+export function orderFromOffer(offer, driverId, now) {
   found(offer.driverId === driverId);
   // Closing a request ends its offers, so a sent offer's request is open.
   requireSent(offer, now);
   if (!offer.vehicleId) throw new Refusal('wrong_state', 'the vehicle was removed');
-  const { id, requestId, spaceId, vehicleId, conversationId } = offer;
-  const amounts = amountsOf(offer);
-  return { id, requestId, spaceId, vehicleId, conversationId, amounts, ...stayOf(offer) };
+  const { spaceId, vehicleId, conversationId } = offer;
+  return { spaceId, vehicleId, conversationId, amounts: amountsOf(offer), ...stayOf(offer) };
 }
 
 /** `assessStay` for a request, or an offer, that has its vehicle's size joined in. */
@@ -129,15 +127,10 @@ export async function insertOffer(tx, messages, { requestId, ownerId, spaceId, n
 }
 
 /** Why a checkout of this offer would be refused just now, as a code; null if it would not. */
-export async function obstacleTo(db, offer, now) {
-  try {
-    await assessRequested(db, offer, { spaceId: offer.spaceId, amounts: amountsOf(offer), now });
-    return null;
-  } catch (error) {
-    if (error instanceof Refusal) return error.code;
-    throw error;
-  }
-}
+export const obstacleTo = (db, offer, now) =>
+  refusalCodeOf(
+    assessRequested(db, offer, { spaceId: offer.spaceId, amounts: amountsOf(offer), now }),
+  );
 
 /** An owner's spaces that a request reaches, each with the latest offer of it. */
 export const listCandidateSpaces = (db, { requestId, ownerId, now, limit, after }) =>

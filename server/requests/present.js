@@ -1,6 +1,6 @@
 import { isOpenFor } from '../../domain/availability.js';
 import { distanceM } from '../../domain/geo.js';
-import { priceStay } from '../../domain/price.js';
+import { MAX_TOTAL_ORE, priceStay } from '../../domain/price.js';
 import { vehicleMisfit } from '../../domain/vehicle.js';
 import { presentPerson } from '../accounts/present.js';
 import { quoteStay } from '../spaces/stays.js';
@@ -71,6 +71,7 @@ function obstacleOf(space, request) {
   const misfit = vehicleMisfit(request, space);
   if (misfit) return misfit.code;
   if (space.isTaken) return 'taken';
+  if (priceStay(space, stayOf(request)).totalOre > MAX_TOTAL_ORE) return 'over_limit';
   return isOpenFor(space, stayOf(request)) ? null : 'closed';
 }
 

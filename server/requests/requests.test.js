@@ -244,6 +244,62 @@ test("an offer expires after 24 hours or at the request's start", async () => {
   await assertRefused(tryOffer(owner, request, space), 409, 'wrong_state');
 });
 
+test('an offer accepted in its last minute can be paid for as long as the hold runs', async () => {
+  for (const [sentAt, acceptedAt, paidAt] of [
+    ['2027-02-01 12:00', '2027-02-02 11:59', '2027-02-02 12:13'],
+    ['2027-02-08 09:50', '2027-02-08 09:59', '2027-02-08 10:01'],
+  ]) {
+    await world.setClock(sentAt);
+    const { driver, request, offer } = await scene();
+    await world.setClock(acceptedAt);
+    const checkout = await driver.post('/api/checkouts', acceptance(offer));
+    await world.setClock(paidAt);
+    await world.pay(checkout);
+    assert.deepEqual(
+      [
+        await statusOf(driver, 'checkouts', checkout),
+        await statusOf(driver, 'offers', offer),
+        await statusOf(driver, 'requests', request),
+      ],
+      ['booked', 'accepted', 'fulfilled'],
+    );
+  }
+});
+
+test('a hold ends with its offer, so that nobody pays for nothing', async () => {
+  const { owner, driver, request, offer } = await scene();
+  const [first, second] = [await ownerAt(centre), await ownerAt(centre)];
+  const offers = [
+    offer,
+    await sendOffer(first, request, first.space),
+    await sendOffer(second, request, second.space),
+  ];
+  const holds = [];
+  for (const each of offers) holds.push(await driver.post('/api/checkouts', acceptance(each)));
+  await owner.post(`/api/offers/${offer.id}/withdraw`);
+  await world.pay(holds[1]);
+
+  const endings = [];
+  for (const hold of holds) {
+    const { endReason } = await driver.get(`/api/checkouts/${hold.id}`);
+    endings.push([endReason, (await world.pay(hold)).status]);
+  }
+  assert.deepEqual(endings, [
+    ['offer_ended', 'canceled'],
+    [null, 'succeeded'],
+    ['offer_ended', 'canceled'],
+  ]);
+});
+
+test('a stay that would cost too much is marked before the owner tries to offer it', async () => {
+  const owner = await ownerAt(centre, { priceOrePerHour: 100_000 });
+  const day = stay('2027-02-08 10:00', '2027-02-09 10:00');
+  const request = await requestParking(await world.driver(), { centre, ...day });
+  const { items } = await owner.get(`/api/requests/${request.id}/spaces`);
+  assert.equal(items[0].obstacle, 'over_limit');
+  await assertRefused(tryOffer(owner, request, owner.space), 409, 'over_limit');
+});
+
 const ENDINGS = {
   'cancelling the request': ({ driver, request }) =>
     driver.post(`/api/requests/${request.id}/cancel`),

@@ -67,15 +67,17 @@ export async function editSpace(tx, edit) {
   return clashes;
 }
 
-/** The row stays, since bookings point to it and their drivers still need the access note. */
+/** The row stays. So do the photos if it was ever booked, since its drivers are shown them. */
 export async function removeByOwner(tx, ownerId, spaceId) {
   await lockSpace(tx, spaceId);
-  const { version } = await ownSpace(tx, ownerId, spaceId);
+  const space = await ownSpace(tx, ownerId, spaceId);
   await updateRow(tx, 'spaces', spaceId, {
     removedBy: 'owner',
     active: false,
-    version: version + 1,
+    version: space.version + 1,
   });
+  const wasBooked = await tx.one('select from bookings where space_id = $1 limit 1', [spaceId]);
+  if (!wasBooked) await setPhotos(tx, space, []);
 }
 
 export const removeByAdmin = (tx, spaceId) =>

@@ -4,6 +4,7 @@ import sharp from 'sharp';
 import { MAX_PHOTO_BYTES } from '../../domain/schemas/space.js';
 import { plainPhoto, sidewaysPhoto } from '../../testing/photos.js';
 import { assertRefused, startTestServer } from '../../testing/server.js';
+import { stay } from '../../testing/world.js';
 
 const world = await startTestServer({ now: '2027-02-01 12:00' });
 
@@ -96,6 +97,16 @@ test('a duplicate keeps its photos when the first space drops them', async () =>
   const copy = await freeSpace(owner, { photos: first.photos });
   await owner.patch(`/api/spaces/${first.id}`, { photos: [] });
   assert.deepEqual(await widthsOf(owner, copy.photos), [50]);
+});
+
+test('a removed space’s photos are deleted, unless a driver’s booking shows them', async () => {
+  const [owner, driver] = [await world.user(), await world.driver()];
+  const uploads = [await uploaded(owner), await uploaded(owner, 60)];
+  const spaces = await Promise.all(uploads.map((path) => freeSpace(owner, { photos: [path] })));
+  const booking = await world.book(driver, spaces[1], stay('2027-02-08 10:00', '2027-02-08 11:00'));
+  for (const { id } of spaces) await owner.delete(`/api/spaces/${id}`);
+  await assertRefused(owner.send('GET', uploads[0]), 404, 'not_found');
+  assert.deepEqual(await widthsOf(driver, [booking.space.photo]), [60]);
 });
 
 test('nobody else changes or takes an owner’s photos, or sees a private space’s', async () => {
