@@ -5,6 +5,7 @@ const kr = (ore) => formatOre(ore, 'en');
 
 const DIFFERENCES = {
   not_in_ledger: ({ stripeOre }) => `${kr(stripeOre)} at Stripe, not in the ledger`,
+  not_recorded: ({ stripeOre }) => `${kr(stripeOre)} disputed at Stripe, not recorded here`,
   not_at_stripe: ({ ledgerOre }) => `${kr(ledgerOre)} in the ledger, unknown to Stripe`,
   other_amount: ({ stripeOre, ledgerOre }) =>
     `${kr(stripeOre)} at Stripe, ${kr(ledgerOre)} in the ledger`,
