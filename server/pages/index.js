@@ -6,6 +6,7 @@ const read = (url) => readFileSync(url, 'utf8');
 
 const handlebars = Handlebars.create();
 handlebars.registerPartial('field', read(new URL('field.hbs', import.meta.url)));
+handlebars.registerPartial('logo', read(new URL('logo.svg', import.meta.url)));
 const layout = handlebars.compile(read(new URL('layout.hbs', import.meta.url)));
 const style = read(new URL('style.css', import.meta.url));
 

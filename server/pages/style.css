@@ -39,8 +39,11 @@ header a {
   color: var(--wordmark);
 }
 .logo {
+  display: grid;
+  flex: none;
   width: 36px;
-  color: var(--brand);
+  border-radius: 50%;
+  background: var(--brand);
 }
 .wordmark {
   color: var(--wordmark);
