@@ -117,6 +117,17 @@ const WITHOUT = {
   SMTP_URL: 'password reset goes through `naboplass reset-link`',
 };
 
+/** `test` or `live`, or undefined without keys. */
+function stripeModeOf({ STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY }) {
+  const [secret, publishable] = [STRIPE_SECRET_KEY, STRIPE_PUBLISHABLE_KEY].map(
+    (key) => key?.split('_')[1],
+  );
+  if (secret === publishable) return secret;
+  throw new UsageError(
+    'STRIPE_SECRET_KEY and STRIPE_PUBLISHABLE_KEY must both be test keys or both live keys.',
+  );
+}
+
 export function readLiveEnvironment(env) {
   const values = readVariables(env, LIVE_RULES, {
     required: ['DATABASE_URL'],
@@ -130,6 +141,7 @@ export function readLiveEnvironment(env) {
     databaseUrl: values.DATABASE_URL,
     poolSize: values.DATABASE_POOL_SIZE,
     stripeSecretKey: values.STRIPE_SECRET_KEY,
+    stripeMode: stripeModeOf(values),
     mail: values.SMTP_URL && { url: values.SMTP_URL, from: values.MAIL_FROM },
     settings: liveSettings(values, port),
     notices: Object.keys(WITHOUT)

@@ -15,11 +15,28 @@ export async function connectPostgres(variable, url, options) {
   return db;
 }
 
+/** Under live keys, an owner from the sandbox would take real payments and could never be paid. */
+async function keepStripeMode(db, mode) {
+  const kept = await db.one(
+    `update installation set stripe_mode = $1
+     where coalesce(stripe_mode, $1) = $1 or not exists (
+       select from users where stripe_account_id is not null or stripe_customer_id is not null
+     ) returning stripe_mode`,
+    [mode],
+  );
+  if (kept) return;
+  const other = mode === 'live' ? 'test' : 'live';
+  throw new UsageError(
+    `This database has accounts that were made with Stripe's ${other} keys. The ${mode} keys need a database of their own.`,
+  );
+}
+
 /** The live product on its migrated database, not yet listening. */
 export async function openLiveProduct(environment, log) {
-  const { databaseUrl, poolSize, stripeSecretKey, mail, settings } = environment;
+  const { databaseUrl, poolSize, stripeSecretKey, stripeMode, mail, settings } = environment;
   const db = await connectPostgres('DATABASE_URL', databaseUrl, { log, poolSize });
   await migrate(db, 'live');
+  if (stripeMode) await keepStripeMode(db, stripeMode);
   const product = createProduct({
     db,
     log,

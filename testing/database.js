@@ -7,11 +7,11 @@ import { openPostgres } from '../server/db/postgres.js';
 export const clusterUrl = process.env.TEST_DATABASE_URL;
 
 /** Makes an empty database in a cluster and gives its URL. */
-export async function createDatabase(cluster = clusterUrl) {
+export async function createDatabase(cluster = clusterUrl, options = '') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(cluster);
   await client.connect();
-  await client.query(`create database ${name}`);
+  await client.query(`create database ${name} ${options}`);
   await client.end();
   return Object.assign(new URL(cluster), { pathname: name }).href;
 }
