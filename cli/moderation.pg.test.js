@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { launch, launchServer, newFolder } from '../testing/commands.js';
 import { createDatabase } from '../testing/database.js';
+import { connect } from '../testing/sockets.js';
 import { createWorld, stay } from '../testing/world.js';
 
 test("the operator's commands act on a running server's data", async () => {
@@ -57,7 +58,18 @@ test("the operator's commands act on a running server's data", async () => {
   assert.deepEqual([hiddenReason, platformFeePct], ['removed_by_admin', 7.5]);
   assert.equal((await driver.get(`/api/bookings/${booking.id}`)).claim.status, 'refunded');
 
-  await succeed('users', 'suspend', owner.id);
-  assert.equal((await owner.send('GET', '/api/me')).status, 401);
+  const leaver = await world.driver();
+  const sockets = await Promise.all([owner, leaver].map((user) => connect(demo.url, user)));
+  const [booked] = await Promise.all([
+    run('users', 'delete', driver.id, '--for-good'),
+    succeed('users', 'suspend', owner.id),
+    succeed('users', 'delete', leaver.id, '--for-good'),
+  ]);
+  assert.deepEqual(
+    [booked.code, booked.output.trim()],
+    [1, 'there are bookings that have not ended'],
+  );
+  for (const user of [owner, leaver]) assert.equal((await user.send('GET', '/api/me')).status, 401);
+  await Promise.all(sockets.map((socket) => socket.closed()));
   await demo.stop();
 });

@@ -1,5 +1,9 @@
 import { Argument, InvalidArgumentError } from 'commander';
 import { integer, isId } from '../../domain/schemas/fields.js';
+import { feeSchema } from '../../domain/schemas/marketplace.js';
+import { operate } from '../operate.js';
+
+const FEES = '0 to 30, with at most two decimals';
 
 function readId(text) {
   const id = text.trim().toLowerCase();
@@ -12,21 +16,19 @@ function readLimit(text) {
   return Number(text);
 }
 
+function readFee(text) {
+  const fee = { platformFeePct: text.replace(/%$/, '') };
+  if (!feeSchema.isValidSync(fee)) throw new InvalidArgumentError(`Give ${FEES}.`);
+  return fee;
+}
+
 // JSON escapes most control characters. These too could steer a terminal or reorder its text.
 const STEERING = /[\u007f-\u009f\p{Bidi_Control}]/gu;
 const escaped = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
 const asJson = (value) => JSON.stringify(value, null, 2).replace(STEERING, escaped);
 
-/** Gives a command `--demo`, runs `work(operator, ...arguments, options)` and prints its text. */
-function operate(command, work) {
-  command.option('--demo', 'use the database of `npm start`').action(async (...args) => {
-    const { withProduct } = await import('../context.js');
-    const { demo } = command.opts();
-    console.log(
-      await withProduct({ demo }, ({ features }) => work(features.reports.operator, ...args)),
-    );
-  });
-}
+const moderate = (command, work) =>
+  operate(command, ({ reports }, ...args) => work(reports.operator, ...args));
 
 const listCommand = (parent, description) =>
   parent
@@ -43,7 +45,7 @@ const queueCommand = (parent, what) =>
 
 function registerReports(program) {
   const reports = program.command('reports').description("list and resolve users' reports");
-  operate(queueCommand(reports, 'reports'), async (operator, options) =>
+  moderate(queueCommand(reports, 'reports'), async (operator, options) =>
     asJson(await operator.listReports(options)),
   );
   const resolve = reports
@@ -51,7 +53,7 @@ function registerReports(program) {
     .description('close a report')
     .argument('<report>', 'its id', readId)
     .option('--remove-listing', 'also remove the space that was reported');
-  operate(resolve, async (operator, id, options) => {
+  moderate(resolve, async (operator, id, options) => {
     await operator.resolveReport(id, options);
     return options.removeListing ? 'Resolved, and the listing is removed.' : 'Resolved.';
   });
@@ -59,7 +61,7 @@ function registerReports(program) {
 
 function registerClaims(program) {
   const claims = program.command('claims').description('list and decide "I could not park"');
-  operate(queueCommand(claims, 'claims'), async (operator, options) =>
+  moderate(queueCommand(claims, 'claims'), async (operator, options) =>
     asJson(await operator.listClaims(options)),
   );
   const decide = claims
@@ -67,29 +69,34 @@ function registerClaims(program) {
     .description('refund the driver, or pay the owner')
     .argument('<booking>', 'its id', readId)
     .addArgument(new Argument('<decision>').choices(['refund', 'pay_owner']));
-  operate(decide, async (operator, bookingId, decision) => {
+  moderate(decide, async (operator, bookingId, decision) => {
     await operator.decideClaim(bookingId, { decision });
     return 'Decided. The server moves the money when it is due.';
   });
 }
 
 function registerUsers(program) {
-  const users = program.command('users').description('suspend and restore users');
+  const users = program.command('users').description('suspend, restore and delete users');
   const userCommand = (name, description) =>
     users.command(name).description(description).argument('<user>', 'an id or e-mail address');
-  operate(
+  moderate(
     userCommand('suspend', 'sign a user out, keep them out and hide their spaces'),
     async (operator, who) => `Suspended ${await operator.setSuspended(who, true)}.`,
   );
-  operate(
+  moderate(
     userCommand('restore', 'lift a suspension'),
     async (operator, who) => `Restored ${await operator.setSuspended(who, false)}.`,
+  );
+  const erase = userCommand('delete', 'erase an account, as its user can in the app');
+  operate(
+    erase.requiredOption('--for-good', 'say that you know it cannot be undone'),
+    async ({ privacy }, who) => `Deleted ${await privacy.deleteUser(who)}.`,
   );
 }
 
 function registerMarketplaces(program) {
   const marketplaces = program.command('marketplaces').description('list them and set their fees');
-  operate(
+  moderate(
     listCommand(marketplaces, 'print marketplaces with their ids and fees').argument(
       '[name]',
       'part of a name',
@@ -101,9 +108,9 @@ function registerMarketplaces(program) {
     .command('set-fee')
     .description('set the platform fee of new bookings')
     .argument('<marketplace>', 'its id', readId)
-    .argument('<percent>', '0 to 30, with at most two decimals');
-  operate(setFee, async (operator, id, percent) => {
-    const saved = await operator.setFee(id, { platformFeePct: percent.replace(/%$/, '') });
+    .argument('<percent>', FEES, readFee);
+  moderate(setFee, async (operator, id, fee) => {
+    const saved = await operator.setFee(id, fee);
     return `The fee is now ${saved.platformFeePct}%.`;
   });
 }

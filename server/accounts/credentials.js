@@ -2,11 +2,9 @@ import { invalid } from '../../domain/refusal.js';
 import { insertRow } from '../db/columns.js';
 import { isUniqueViolation } from '../db/errors.js';
 import { sharedLimit } from '../http/rateLimits.js';
+import { userByEmail } from './lookup.js';
 import { hashPassword, passwordMatches } from './passwords.js';
 import { limitKey } from './throttle.js';
-
-export const userByEmail = (db, email) =>
-  db.one('select * from users where email = $1 and not deleted', [email]);
 
 export function createCredentials({ db, clock }) {
   const guesses = sharedLimit(db, 'guess', { points: 10, seconds: 15 * 60 });

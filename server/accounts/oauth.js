@@ -6,7 +6,11 @@ import { authorizationSchema } from '../../domain/schemas/signIn.js';
 import { insertRow } from '../db/columns.js';
 import { hashToken, newToken } from './sessions.js';
 
-const { Request, Response } = OAuth2Server;
+const { InvalidGrantError, Request, Response } = OAuth2Server;
+
+/** False if a reset came after the user was read. A later one waits, and then voids the write. */
+const holdPassword = (tx, { id, passwordHash }) =>
+  tx.one('select from users where id = $1 and password_hash = $2 for share', [id, passwordHash]);
 
 function createModel(db, sessions, client) {
   return {
@@ -17,20 +21,31 @@ function createModel(db, sessions, client) {
       const { redirectUri, codeChallenge, expiresAt } = code;
       const codeHash = hashToken(code.authorizationCode);
       const row = { codeHash, userId: user.id, redirectUri, codeChallenge, expiresAt };
-      await insertRow(db, 'authorization_codes', row);
+      await db.tx(async (tx) => {
+        if (!(await holdPassword(tx, user))) throw invalid({ password: 'wrong' });
+        await insertRow(tx, 'authorization_codes', row);
+      });
       return code;
     },
     async getAuthorizationCode(code) {
-      const row = await db.one('select * from authorization_codes where code_hash = $1', [
-        hashToken(code),
-      ]);
-      return row && { ...row, codeChallengeMethod: 'S256', client, user: { id: row.userId } };
+      const row = await db.one(
+        `select c.*, u.password_hash from authorization_codes c join users u on u.id = c.user_id
+         where c.code_hash = $1`,
+        [hashToken(code)],
+      );
+      if (!row) return null;
+      const user = { id: row.userId, passwordHash: row.passwordHash };
+      return { ...row, codeChallengeMethod: 'S256', client, user };
     },
     revokeAuthorizationCode: ({ codeHash }) =>
       db.one('delete from authorization_codes where code_hash = $1 returning user_id', [codeHash]),
     // A session lasts until it is ended, so the answer names no expiry and no refresh token.
     async saveToken({ accessToken }, _, user) {
-      await sessions.start(user.id, accessToken);
+      await db.tx(async (tx) => {
+        if (!(await holdPassword(tx, user)))
+          throw new InvalidGrantError('The password has changed');
+        await sessions.start(user.id, accessToken, tx);
+      });
       return { accessToken, client, user };
     },
   };

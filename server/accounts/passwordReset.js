@@ -2,7 +2,7 @@ import { Refusal, found } from '../../domain/refusal.js';
 import { DAY, HOUR } from '../../domain/time.js';
 import { insertRow, updateRow } from '../db/columns.js';
 import { sharedLimit } from '../http/rateLimits.js';
-import { userByEmail } from './credentials.js';
+import { userByEmail, userNamed } from './lookup.js';
 import { resetMail } from './pages/texts.js';
 import { hashPassword } from './passwords.js';
 import { hashToken, newToken } from './sessions.js';
@@ -42,9 +42,8 @@ export function createPasswordReset({ db, clock, mailer, settings, sweep, log },
     },
 
     /** For the operator to pass on by hand, which takes longer than a mail. */
-    async linkFor(email) {
-      const user = await userByEmail(db, email);
-      if (!user) throw new Refusal('not_found', 'No account has that e-mail address.');
+    async linkFor(who) {
+      const user = await userNamed(db, who);
       return createLink(user, user.language, DAY);
     },
 

@@ -5,8 +5,11 @@ export const presentSelf = (user) => ({
   displayName: user.displayName,
   phone: user.phone,
   language: user.language,
+  stripeCustomerId: user.stripeCustomerId,
+  stripeAccountId: user.stripeAccountId,
   payoutsEnabled: user.payoutsEnabled,
   createdAt: user.createdAt,
+  deleted: user.deleted,
 });
 
 const DELETED_NAME = { nb: 'Slettet bruker', en: 'Deleted user' };

@@ -17,16 +17,17 @@ const SESSION_USER = {
 
 export function createSessions({ db, clock, hooks }) {
   async function endWhere(tx, condition, value) {
-    const ended = await tx.query(`delete from sessions where ${condition} returning token_hash`, [
-      value,
-    ]);
+    const ended = await tx.query(
+      `delete from sessions where ${condition} returning encode(token_hash, 'hex') as token_hash`,
+      [value],
+    );
     const tokenHashes = ended.map((session) => session.tokenHash);
     hooks.onSessionsEnded(tx, tokenHashes);
   }
 
   return {
-    async start(userId, token = newToken()) {
-      await db.query('insert into sessions (token_hash, user_id, created_at) values ($1, $2, $3)', [
+    async start(userId, token = newToken(), tx = db) {
+      await tx.query('insert into sessions (token_hash, user_id, created_at) values ($1, $2, $3)', [
         hashToken(token),
         userId,
         clock.now(),

@@ -200,6 +200,28 @@ test('a mailed link sets the password once, and ends every session and pending c
   assert.equal((await me(await trip.token('authorize', { ...fields, password }))).status, 200);
 });
 
+test('a sign-in that is under way during a password reset gets no session', async (t) => {
+  for (const [name, step] of [
+    ['checking', /from users where email/],
+    ['exchanging', /delete from authorization_codes where code_hash/],
+  ]) {
+    const fields = await account(name);
+    const link = await product.features.accounts.resetLinkFor(fields.email);
+    const { one } = db;
+    let reset;
+    const resetAfterStep = t.mock.method(db, 'one', async (statement, values) => {
+      const row = await one(statement, values);
+      if (step.test(statement)) await (reset ??= postForm(link, { password: 'et helt nytt et' }));
+      return row;
+    });
+    const redirect = await trip.submit('authorize', fields);
+    if (name === 'checking') await assertPage(redirect, 400, /Wrong e-mail or password/);
+    else await assertOauthError(trip.exchange(redirect), 'invalid_grant');
+    resetAfterStep.mock.restore();
+    assert.equal((await reset).status, 200);
+  }
+});
+
 test('mailed links last an hour and are rationed, and a failed mail is shown', async () => {
   const fields = await account('slow');
   for (const status of [200, 200, 200, 429]) {

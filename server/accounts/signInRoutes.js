@@ -1,4 +1,3 @@
-import { REFUSAL_STATUS } from '../../domain/refusal.js';
 import { parse } from '../../domain/schemas/fields.js';
 import {
   emailSchema,
@@ -6,7 +5,7 @@ import {
   registrationSchema,
   signInSchema,
 } from '../../domain/schemas/signIn.js';
-import { toRefusal } from '../http/errors.js';
+import { setRefusalStatus, toRefusal } from '../http/errors.js';
 import { createRouter } from '../http/router.js';
 import { formBody } from './formBody.js';
 import { createVisit } from './pages/visit.js';
@@ -67,8 +66,7 @@ export function signInRoutes(parts) {
       await form.submit(req.body, admitted, visit);
     } catch (error) {
       const refusal = toRefusal(error, log);
-      res.status(REFUSAL_STATUS[refusal.code]);
-      if (refusal.extra.retryAfterS) res.set('Retry-After', String(refusal.extra.retryAfterS));
+      setRefusalStatus(res, refusal);
       const isBadAddress =
         refusal.code === 'not_found' || (refusal.code === 'invalid' && !admitted);
       if (isBadAddress) visit.showNotice(form.refused, refusal);

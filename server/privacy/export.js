@@ -44,11 +44,7 @@ const SECTIONS = {
 export async function exportData(tx, userId, now) {
   await tx.query('set transaction isolation level repeatable read, read only');
   const user = await tx.one('select * from users where id = $1', [userId]);
-  const { stripeCustomerId, stripeAccountId } = user;
-  const data = {
-    exportedAt: now,
-    profile: { ...presentSelf(user), stripeCustomerId, stripeAccountId },
-  };
+  const data = { exportedAt: now, profile: presentSelf(user) };
   for (const [name, statement] of Object.entries(SECTIONS)) {
     data[name] = await tx.query(statement, [userId]);
   }

@@ -1,3 +1,4 @@
+import { userNamed } from '../accounts/lookup.js';
 import { sharedLimit } from '../http/rateLimits.js';
 import { createRouter } from '../http/router.js';
 import { removeNextCustomer } from './customers.js';
@@ -20,5 +21,13 @@ export function createPrivacy(services) {
       res.status(204).end();
     });
 
-  return { api };
+  return {
+    api,
+    /** For the operator. Gives the id. */
+    async deleteUser(who) {
+      const { id } = await userNamed(db, who);
+      await db.tx((tx) => deleteAccount(tx, accounts, id));
+      return id;
+    },
+  };
 }

@@ -1,11 +1,17 @@
-import { Refusal, found } from '../../domain/refusal.js';
+import { Refusal } from '../../domain/refusal.js';
 import { parse } from '../../domain/schemas/fields.js';
 import { feeSchema } from '../../domain/schemas/marketplace.js';
 import { claimDecisionSchema } from '../../domain/schemas/report.js';
+import { userNamed } from '../accounts/lookup.js';
 import { updateRow } from '../db/columns.js';
 import { claimsForOperator } from './claims.js';
 import { presentClaim, presentForAdmin } from './present.js';
 import { reportsForOperator, resolveReport } from './queue.js';
+
+async function requireRow(db, table, id) {
+  if (await db.one(`select from ${table} where id = $1`, [id])) return;
+  throw new Refusal('not_found', `none of the ${table} has that id`);
+}
 
 /** What the operator's commands do. None of it has a route. */
 export function createOperator({ db, clock, accounts, spaces, bookings }) {
@@ -17,6 +23,7 @@ export function createOperator({ db, clock, accounts, spaces, bookings }) {
 
     resolveReport: (reportId, { removeListing }) =>
       db.tx(async (tx) => {
+        await requireRow(tx, 'reports', reportId);
         const report = await resolveReport(tx, { reportId, now: clock.now() });
         if (!removeListing) return;
         if (report.targetType !== 'space') {
@@ -27,28 +34,25 @@ export function createOperator({ db, clock, accounts, spaces, bookings }) {
 
     listClaims: async (filter) => (await claimsForOperator(db, filter)).map(presentClaim),
 
-    decideClaim(bookingId, input) {
+    async decideClaim(bookingId, input) {
       const { decision } = parse(claimDecisionSchema, input);
+      await requireRow(db, 'bookings', bookingId);
       return db.tx((tx) =>
         bookings.decideClaim(tx, { bookingId, decision, actor: 'operator', actorId: null }),
       );
     },
 
-    /** Takes a user's id or e-mail address. */
     setSuspended: (who, suspended) =>
       db.tx(async (tx) => {
-        const user = await tx.one(
-          `update users set suspended = $2 where (id::text = $1 or email = $1) and not deleted
-           returning id`,
-          [who.trim().toLowerCase(), suspended],
-        );
-        if (!user) throw new Refusal('not_found', 'no user has that id or e-mail address');
+        const user = await userNamed(tx, who);
+        await updateRow(tx, 'users', user.id, { suspended });
         if (suspended) await accounts.sessions.endAll(tx, user.id);
         return user.id;
       }),
 
     async setFee(marketplaceId, input) {
-      return found(await updateRow(db, 'marketplaces', marketplaceId, parse(feeSchema, input)));
+      await requireRow(db, 'marketplaces', marketplaceId);
+      return updateRow(db, 'marketplaces', marketplaceId, parse(feeSchema, input));
     },
 
     findMarketplaces: (name, { limit }) =>
