@@ -6,6 +6,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
+import { io } from 'socket.io-client';
 import { createClient } from '../demo/client.js';
 import { freePort, startCluster } from '../testing/cluster.js';
 import { launch, launchServer, newFolder } from '../testing/commands.js';
@@ -77,6 +78,46 @@ test("each mode refuses the other's database, and a taken port or absent databas
   await Promise.all([live.stop(), demo.stop()]);
 });
 
+async function inDatabase(url, sql) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(sql).finally(() => client.end());
+}
+
+test('a database that is not UTF-8, or holds the tables of something else, is refused', async () => {
+  const latin = await createDatabase(undefined, "encoding 'LATIN1' locale 'C' template template0");
+  const taken = await createDatabase();
+  await inDatabase(taken, 'create table users (name text)');
+  await Promise.all([
+    assertRefusedToStart(['serve'], { DATABASE_URL: latin }, /LATIN1.*UTF8/),
+    assertRefusedToStart(['serve'], { DATABASE_URL: taken }, /"users" already exists/),
+  ]);
+});
+
+test("Stripe's live keys are refused on a database that has users from its sandbox", async () => {
+  const DATABASE_URL = await createDatabase();
+  const keys = (mode) => ({
+    DATABASE_URL,
+    STRIPE_SECRET_KEY: `sk_${mode}_x`,
+    STRIPE_PUBLISHABLE_KEY: `pk_${mode}_x`,
+    STRIPE_WEBHOOK_SECRET: 'whsec_x',
+    STRIPE_ACCOUNT_WEBHOOK_SECRET: 'whsec_x',
+  });
+  for (const mode of ['live', 'test']) {
+    assert.equal((await launch(['reports', 'list'], keys(mode)).ended).code, 0);
+  }
+  await inDatabase(
+    DATABASE_URL,
+    "insert into users (stripe_account_id, created_at) values ('acct_sandbox', now())",
+  );
+  const mixed = { ...keys('test'), STRIPE_PUBLISHABLE_KEY: 'pk_live_x' };
+  await Promise.all([
+    assertRefusedToStart(['serve'], keys('live'), /made with Stripe's test keys/),
+    assertRefusedToStart(['serve'], mixed, /both be test keys or both live/),
+  ]);
+  assert.equal((await launch(['reports', 'list'], keys('test')).ended).code, 0);
+});
+
 test('a stopping server answers the request under way', async () => {
   const server = await serve(await createDatabase());
   const headers = { 'Content-Type': 'application/x-www-form-urlencoded', Expect: '100-continue' };
@@ -111,14 +152,19 @@ test('a server neither listens nor reports ready before it can search', async ()
   await Promise.all([running.stop(), (await starting).stop()]);
 });
 
-test('a server rides out a restart of its database', async (t) => {
+test('a server rides out a restart of its database, and a socket opened meanwhile gets in', async (t) => {
   const cluster = await startCluster();
   t.after(() => cluster.remove());
   const server = await serve(cluster.url);
-  const user = createClient(server.url, await startSignIn(server.url).token('register', KARI));
+  const token = await startSignIn(server.url).token('register', KARI);
+  const user = createClient(server.url, token);
   await cluster.halt();
+  const socket = io(server.url, { auth: { token }, transports: ['websocket'] });
+  t.after(() => socket.close());
+  await server.printed(/request failed/);
   const whileDown = await user.send('GET', '/healthz');
   await cluster.start();
+  await eventually(() => socket.connected, 'the socket');
   assert.equal(whileDown.status, 503);
   assert.equal((await user.get('/api/me')).email, KARI.email);
   assert.equal((await server.stop()).code, 0);

@@ -6,8 +6,8 @@ import { createCheckouts } from './checkouts/index.js';
 import { createEarnings } from './earnings/index.js';
 import { createGazetteer } from './gazetteer/index.js';
 import { jsonBody } from './http/body.js';
-import { answerErrors, refuseUnknownRoute } from './http/errors.js';
-import { createIdempotency } from './http/idempotency.js';
+import { answerErrors, answerUnparsable, refuseUnknownRoute } from './http/errors.js';
+import { createIdempotency, exceptForUploads } from './http/idempotency.js';
 import { createUserLimits } from './http/rateLimits.js';
 import { logRequests } from './http/requestLog.js';
 import { apiHeaders, securityHeaders } from './http/securityHeaders.js';
@@ -67,7 +67,7 @@ function createFeatures(services) {
  * their own query. `open` is at the root, for pages and webhooks.
  */
 function createHttpApp(services, features, extraRoutes) {
-  const { clock, log, settings, userLimits } = services;
+  const { clock, log, settings, userLimits, idempotency } = services;
   const routers = (kind) => Object.values(features).flatMap((feature) => feature[kind] ?? []);
   const app = express().disable('x-powered-by').disable('etag');
   app.set('trust proxy', settings.trustProxy);
@@ -79,7 +79,7 @@ function createHttpApp(services, features, extraRoutes) {
   });
   app.use('/api', apiHeaders, routers('direct'));
   app.use('/api', features.accounts.authenticate, userLimits.middleware, jsonBody);
-  app.use('/api', createIdempotency(services), routers('api'), refuseUnknownRoute);
+  app.use('/api', exceptForUploads(idempotency), routers('api'), refuseUnknownRoute);
   app.use(securityHeaders(settings));
   app.get('/healthz', apiHeaders, async (req, res) => {
     await features.search.ready();
@@ -98,13 +98,15 @@ function createHttpApp(services, features, extraRoutes) {
 export function createProduct({ db, clock, stripe, mailer, settings, log }) {
   const sweep = createSweep({ clock, log });
   const userLimits = createUserLimits({ db, settings, sweep });
-  const services = { db, clock, stripe, mailer, settings, log, sweep, userLimits };
+  const idempotency = createIdempotency({ db, clock, sweep, log });
+  const services = { db, clock, stripe, mailer, settings, log, sweep, userLimits, idempotency };
   const features = createFeatures(services);
   return {
     ...services,
     features,
     attach(httpServer, extraRoutes = []) {
       httpServer.on('request', createHttpApp(services, features, extraRoutes));
+      httpServer.on('clientError', answerUnparsable);
       features.notifications.attach(httpServer);
       sweep.start();
     },

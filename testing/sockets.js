@@ -3,6 +3,7 @@ import { after } from 'node:test';
 import { io } from 'socket.io-client';
 
 const ANSWER_MS = 10_000;
+const inTime = () => ({ signal: AbortSignal.timeout(ANSWER_MS) });
 
 /** A user's open socket, closed when the test ends. Rejects if the handshake is refused. */
 export async function connect(url, { token }) {
@@ -23,11 +24,11 @@ export async function connect(url, { token }) {
     async received(name, count = 0) {
       const payloads = () => events.filter(({ event }) => event === name).map((e) => e.payload);
       while (payloads().length < count) {
-        await once(socket, name, { signal: AbortSignal.timeout(ANSWER_MS) });
+        await once(socket, name, inTime());
       }
       await ask('conversation:join', {});
       return payloads();
     },
-    closed: () => (socket.connected ? once(socket, 'disconnect') : Promise.resolve()),
+    closed: () => (socket.connected ? once(socket, 'disconnect', inTime()) : Promise.resolve()),
   };
 }

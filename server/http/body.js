@@ -5,10 +5,14 @@ import { Refusal, invalid } from '../../domain/refusal.js';
 export const MAX_BODY_BYTES = 200_000;
 export const MAX_NESTING = 8;
 
-export const nestsDeeperThan = (value, depth) =>
+const nestsDeeperThan = (value, depth) =>
   typeof value === 'object' &&
   value !== null &&
   (depth === 0 || Object.values(value).some((child) => nestsDeeperThan(child, depth - 1)));
+
+export function refuseDeepNesting(value) {
+  if (nestsDeeperThan(value, MAX_NESTING)) throw new Refusal('too_large', 'nested too deeply');
+}
 
 export const unreadableBody = () => invalid({ body: 'unreadable' });
 
@@ -17,7 +21,8 @@ function requireUtf8(req, res, bytes) {
   if (!isUtf8(bytes)) throw unreadableBody();
 }
 
-const isPhotoUpload = (req) => req.path === '/photos';
+/** Its route reads the file itself, once it knows that the user may upload. */
+export const isPhotoUpload = (req) => req.method === 'POST' && /^\/photos\/?$/i.test(req.path);
 
 /** A body of another type is refused: ignored, it would let a write go ahead without its input. */
 export const jsonBody = [
@@ -28,7 +33,7 @@ export const jsonBody = [
       if (req.body.length > 0) throw unreadableBody();
       req.body = undefined;
     }
-    if (nestsDeeperThan(req.body, MAX_NESTING)) throw new Refusal('too_large', 'nested too deeply');
+    refuseDeepNesting(req.body);
     next();
   },
 ];

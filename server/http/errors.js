@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import { REFUSAL_STATUS, Refusal } from '../../domain/refusal.js';
 import { isPassingFailure } from '../db/errors.js';
 import { unreadableBody } from './body.js';
@@ -15,13 +16,34 @@ export function toRefusal(error, log) {
 
 export const errorBody = ({ code, message, extra }) => ({ error: { code, message, ...extra } });
 
+export function setRefusalStatus(res, { code, extra }) {
+  if (extra.retryAfterS) res.set('Retry-After', String(extra.retryAfterS));
+  return res.status(REFUSAL_STATUS[code]);
+}
+
 export const answerErrors = (log) => (error, req, res, next) => {
   if (res.headersSent) return next(error);
   const refusal = toRefusal(error, log);
-  if (refusal.extra.retryAfterS) res.set('Retry-After', String(refusal.extra.retryAfterS));
-  res.status(REFUSAL_STATUS[refusal.code]).json(errorBody(refusal));
+  setRefusalStatus(res, refusal).json(errorBody(refusal));
 };
 
 export function refuseUnknownRoute() {
   throw new Refusal('not_found');
+}
+
+/** For what Node's own parser turns down, before there is a request to answer. */
+export function answerUnparsable(error, socket) {
+  if (!socket.writable || !error.code?.startsWith('HPE_')) return socket.destroy();
+  const refusal = error.code.endsWith('_OVERFLOW')
+    ? new Refusal('too_large', 'the address and headers are too long')
+    : unreadableBody();
+  const status = REFUSAL_STATUS[refusal.code];
+  const body = JSON.stringify(errorBody(refusal));
+  const head = [
+    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${body.length}`,
+  ];
+  socket.end([...head, '', body].join('\r\n'), () => socket.destroy());
 }

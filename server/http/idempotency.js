@@ -2,7 +2,7 @@ import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:
 import { setTimeout as pause } from 'node:timers/promises';
 import { Refusal } from '../../domain/refusal.js';
 import { DAY } from '../../domain/time.js';
-import { isRead } from './body.js';
+import { isPhotoUpload, isRead } from './body.js';
 
 // Past this, a request that never answered is taken to have died with its server.
 const RUNNING_MS = 30_000;
@@ -66,7 +66,10 @@ export function createIdempotency({ db, clock, sweep, log }) {
     if (!key || isRead(req)) return next();
 
     const request = [req.user.id, key, req.method, req.originalUrl, req.body];
-    const digest = createHash('sha512').update(JSON.stringify(request, inKeyOrder)).digest();
+    const digest = createHash('sha512')
+      .update(JSON.stringify(request, inKeyOrder))
+      .update(req.file?.buffer ?? '')
+      .digest();
     const [fingerprint, secret] = [digest.subarray(0, 32), digest.subarray(32)];
 
     const first = await claimOrAwait(fingerprint, req.user.id);
@@ -82,3 +85,7 @@ export function createIdempotency({ db, clock, sweep, log }) {
     next();
   };
 }
+
+/** An upload's route applies `idempotency` itself, when it has the file. */
+export const exceptForUploads = (idempotency) => (req, res, next) =>
+  isPhotoUpload(req) ? next() : idempotency(req, res, next);

@@ -199,30 +199,31 @@ test('a block hides and closes the conversation for both, on open sockets too', 
   assert.deepEqual(textsOf(await driver.get(`${path}/messages`)), ['Hei']);
 });
 
-test('signing out closes the socket', { timeout: 10_000 }, async () => {
+test('signing out closes the socket', async () => {
   const { driver, driverSocket } = await chat();
   await postForm(`${world.url}/oauth/revoke`, { token: driver.token, client_id: 'naboplass' });
   await driverSocket.closed();
   await assert.rejects(connect(world.url, driver), /unauthenticated/);
 });
 
-test('a socket that outlives its session can send nothing', async () => {
-  const { id, driver, driverSocket } = await chat();
+test('a socket that missed the end of its session sends nothing, and is closed within a minute', async () => {
+  const { id, driver, driverSocket, ownerSocket } = await chat();
   await world.db.query('delete from sessions where user_id = $1', [driver.id]);
   assert.equal((await driverSocket.send(id, 'Hei')).error.code, 'unauthenticated');
+
+  await world.setClock('2027-02-01 12:01');
+  await ownerSocket.send(id, 'Koden er 1234');
+  await driverSocket.closed();
+  assert.equal(ownerSocket.socket.connected, true);
 });
 
-test(
-  'deleting an account closes its socket and its conversations',
-  { timeout: 10_000 },
-  async () => {
-    const { id, path, owner, driver, ownerSocket, driverSocket } = await chat();
-    await driver.delete('/api/me');
-    await driverSocket.closed();
-    assert.equal((await ownerSocket.send(id, 'Hei')).error.code, 'wrong_state');
-    assert.equal((await owner.get(path)).other.deleted, true);
-  },
-);
+test('deleting an account closes its socket and its conversations', async () => {
+  const { id, path, owner, driver, ownerSocket, driverSocket } = await chat();
+  await driver.delete('/api/me');
+  await driverSocket.closed();
+  assert.equal((await ownerSocket.send(id, 'Hei')).error.code, 'wrong_state');
+  assert.equal((await owner.get(path)).other.deleted, true);
+});
 
 test("sends count towards the user's limit on writes", async () => {
   const { id, driver, driverSocket } = await chat();

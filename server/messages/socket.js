@@ -2,15 +2,23 @@ import pLimit from 'p-limit';
 import { Refusal } from '../../domain/refusal.js';
 import { parse } from '../../domain/schemas/fields.js';
 import { joinSchema, messageSchema } from '../../domain/schemas/message.js';
+import { refuseDeepNesting } from '../http/body.js';
 import { errorBody, toRefusal } from '../http/errors.js';
-import { userRoom } from '../notifications/index.js';
+import { userRoom } from '../notifications/sessions.js';
 import { ownSide } from './conversations.js';
 import { presentMessage } from './present.js';
 import { storeMessage } from './send.js';
 
 const MAX_WAITING_EVENTS = 100;
+const MAX_PAYLOAD_BYTES = 20_000;
 
 const conversationRoom = (conversationId) => `conversation:${conversationId}`;
+
+function refuseOversize(payload = null) {
+  refuseDeepNesting(payload);
+  if (Buffer.byteLength(JSON.stringify(payload)) > MAX_PAYLOAD_BYTES)
+    throw new Refusal('too_large');
+}
 
 export function handleSockets({ db, clock, log, accounts, userLimits, notifications: { io } }) {
   async function join(socket, user, payload) {
@@ -42,6 +50,7 @@ export function handleSockets({ db, clock, log, accounts, userLimits, notificati
 
     async function answer(handle, payload) {
       try {
+        refuseOversize(payload);
         if (inTurn.pendingCount >= MAX_WAITING_EVENTS) throw new Refusal('rate_limited');
         return await inTurn(async () =>
           handle(socket, await accounts.sessions.userOf(socket.handshake.auth.token), payload),
@@ -55,10 +64,10 @@ export function handleSockets({ db, clock, log, accounts, userLimits, notificati
       ['conversation:join', join],
       ['message:send', send],
     ]) {
-      socket.on(event, async (...args) => {
-        const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : null;
-        const outcome = await answer(handle, args[0]);
-        acknowledge?.(outcome);
+      // Not async, which would keep every argument in memory while the event waits.
+      socket.on(event, (...args) => {
+        const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : undefined;
+        answer(handle, args[0]).then(acknowledge);
       });
     }
   });

@@ -1,34 +1,21 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { Refusal } from '../../domain/refusal.js';
-import { hashToken } from '../accounts/sessions.js';
-import { errorBody, toRefusal } from '../http/errors.js';
+import { admitSocket, closeEndedSessions, sessionRoom, userRoom } from './sessions.js';
 
-const MAX_PACKET_BYTES = 20_000;
-
-export const userRoom = (userId) => `user:${userId}`;
-const sessionRoom = (tokenHash) => `session:${Buffer.from(tokenHash).toString('base64url')}`;
+// Past this a packet is not read, so it cannot be answered: its socket is closed.
+const MAX_PACKET_BYTES = 1_000_000;
 
 /** Socket.IO. Events go out after commit and are cues to refetch; rows are the truth. */
-export function createNotifications({ db, log, accounts }) {
+export function createNotifications(services) {
+  const { db, log } = services;
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_PACKET_BYTES });
   if (db.pool) {
     const errorHandler = (error) => log.warn({ err: error }, 'the socket adapter failed');
     io.adapter(createAdapter(db.pool, { errorHandler }));
   }
 
-  io.use(async (socket, next) => {
-    try {
-      const { token } = socket.handshake.auth;
-      if (typeof token !== 'string') throw new Refusal('unauthenticated');
-      socket.data.user = await accounts.sessions.userOf(token);
-      socket.join([userRoom(socket.data.user.id), sessionRoom(hashToken(token))]);
-      next();
-    } catch (error) {
-      const refusal = toRefusal(error, log);
-      next(Object.assign(new Error(refusal.code), { data: errorBody(refusal) }));
-    }
-  });
+  io.use(admitSocket(services));
+  closeEndedSessions(services, io);
 
   return {
     io,

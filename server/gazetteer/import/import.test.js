@@ -135,6 +135,11 @@ test("Kartverket's rows are read in each coordinate system, and their areas deri
   ]);
 });
 
+test('a row in the UTM zone of Finnmark lands where PROJ puts it', async () => {
+  await load(await file('35.csv', kartverket(kartverketRow(1, '25835;7768690.11;614473.71'))));
+  assert.ok(distanceM((await addressRows())[0], { lat: 70, lon: 30 }) < 0.5);
+});
+
 test('bad rows are reported by line and cause, and the rest are imported', async () => {
   const rows = [
     '"Two\nlines",1,,0155,Oslo,59.9,10.7',
