@@ -22,10 +22,9 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
   const carryOnWithoutStripe = ifStripeFails(log, () => undefined);
 
   /** Catches an unpaid checkout up with Stripe. Gives its intent, made now if it has none yet. */
-  async function askStripe(driverId, id) {
-    const checkout = await ownCheckout(driverId, id);
+  async function askStripe(checkout) {
     if (!stripe || checkout.status === 'booked') return;
-    const payment = await db.one('select * from payments where checkout_id = $1', [id]);
+    const payment = await db.one('select * from payments where checkout_id = $1', [checkout.id]);
     if (payment.processorIntentId) {
       if (payment.paidAt || !payment.dueAt) return;
       return follow(payment, checkout).catch(carryOnWithoutStripe);
@@ -34,8 +33,10 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
     return payments.intents.create(payment, checkout.expiresAt).catch(carryOnWithoutStripe);
   }
 
-  async function present(driverId, id, intent) {
-    const checkout = await ownCheckout(driverId, id);
+  /** Reads the checkout again, unless it is booked and so can no longer change. */
+  async function present(earlier, intent) {
+    const { driverId, id, status } = earlier;
+    const checkout = status === 'booked' ? earlier : await ownCheckout(driverId, id);
     const now = clock.now();
     const shown = { ...presentCheckout(checkout, now), ...NO_CARD_SHEET };
     if (!intent || !isRunning(checkout, now)) return shown;
@@ -44,7 +45,8 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
   }
 
   async function answerCheckout({ user, params }, res) {
-    res.json(await present(user.id, params.id, await askStripe(user.id, params.id)));
+    const checkout = await ownCheckout(user.id, params.id);
+    res.json(await present(checkout, await askStripe(checkout)));
   }
 
   return createRouter()
@@ -58,11 +60,12 @@ export function checkoutRoutes({ db, clock, log, stripe, payments }, { open, fol
       const input = parse(body?.offerId ? offerCheckoutSchema : checkoutSchema, body);
       requireProfile(user);
       const { id, replacedId } = await open({ ...input, driverId: user.id });
+      const opened = await ownCheckout(user.id, id);
       const [intent] = await Promise.all([
-        askStripe(user.id, id),
-        replacedId && askStripe(user.id, replacedId),
+        askStripe(opened),
+        replacedId && ownCheckout(user.id, replacedId).then(askStripe),
       ]);
-      const checkout = await present(user.id, id, intent);
+      const checkout = await present(opened, intent);
       if (checkout.status === 'held' && !checkout.clientSecret) tryAgain();
       res.status(201).json(checkout);
     })

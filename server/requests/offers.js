@@ -132,20 +132,31 @@ export const obstacleTo = (db, offer, now) =>
     assessRequested(db, offer, { spaceId: offer.spaceId, amounts: amountsOf(offer), now }),
   );
 
-/** An owner's spaces that a request reaches, each with the latest offer of it. */
+/**
+ * An owner's spaces that a request reaches, each with the latest offer of it. OFFSET 0 has them
+ * checked one at a time, in order, until the page is full.
+ */
 export const listCandidateSpaces = (db, { requestId, ownerId, now, limit, after }) =>
   db.query(
-    `select s.*, m.platform_fee_pct, o.id as offer_id, o.status, o.expires_at,
+    `select s.*, o.id as offer_id, o.status, o.expires_at,
+       (select platform_fee_pct from marketplaces where id = s.marketplace_id),
        exists (
          select from slots_against(r.driver_id, $3)
          where space_id = s.id and during && tstzrange(r.start_at, r.end_at)
        ) as is_taken
-     from parking_requests r
-     cross join spaces_answering(r) s
-     join marketplaces m on m.id = s.marketplace_id
+     from (
+       select reached.* from (
+         select id, seq from spaces where owner_id = $2 and seq > $4 order by seq offset 0
+       ) own, lateral (
+         select s.* from parking_requests r, spaces_answering(r) s
+         where r.id = $1 and s.id = own.id offset 0
+       ) reached
+       order by own.seq limit $5
+     ) s
+     join parking_requests r on r.id = $1
      left join lateral (
        select * from offers where request_id = r.id and space_id = s.id order by seq desc limit 1
      ) o on true
-     where r.id = $1 and s.owner_id = $2 and s.seq > $4 order by s.seq limit $5`,
+     order by s.seq`,
     [requestId, ownerId, now, after ?? 0, limit],
   );

@@ -150,6 +150,11 @@ test('an offer is checked when sent, and the owner can see beforehand what stand
       [closed.id, 6600, 'closed', undefined],
     ],
   );
+  const page = (cursor) => owner.get(`/api/requests/${request.id}/spaces`, { limit: 2, cursor });
+  assert.deepEqual(await page((await page('')).nextCursor), {
+    items: [items[2]],
+    nextCursor: null,
+  });
 });
 
 test('accepting books at the offered price without approval, and ends the other offers', async () => {
