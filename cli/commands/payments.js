@@ -1,27 +1,21 @@
 import { id, parse, record } from '../../domain/schemas/fields.js';
 import { osloDate } from '../../domain/time.js';
-import { isStripeError } from '../../server/payouts/stripeFailures.js';
 import { problemsAt } from '../../server/reconcile/queries.js';
-import { UsageError } from '../../server/usageError.js';
-import { withProduct } from '../context.js';
 
 const paymentSchema = record({ payment: id().required() });
 
-async function list({ db, clock }) {
-  const problems = await problemsAt(db, clock.now());
+async function list(options) {
+  const { withProduct } = await import('../context.js');
+  const problems = await withProduct(options, ({ db, clock }) => problemsAt(db, clock.now()));
   if (problems.length === 0) console.log('Nothing needs a person.');
   else console.table(problems.map((row) => ({ ...row, since: osloDate(row.since) })));
 }
 
-const remedy = (name, outcome) => (typed, options) => {
+const remedy = (name, outcome) => async (typed, options) => {
   const { payment } = parse(paymentSchema, { payment: typed.trim().toLowerCase() });
-  return withProduct(options, async ({ features, stripe }) => {
-    if (!stripe) throw new UsageError('Set the Stripe keys first.');
-    await features.payments[name](payment).catch((error) => {
-      throw isStripeError(error) ? new UsageError(`Stripe failed: ${error.message}`) : error;
-    });
-    console.log(outcome);
-  });
+  const { withStripe } = await import('../withStripe.js');
+  await withStripe(options, ({ features }) => features.payments[name](payment));
+  console.log(outcome);
 };
 
 export function register(program) {
@@ -30,11 +24,9 @@ export function register(program) {
     payments
       .command(name)
       .description(description)
-      .option('--demo', 'use the database of the demo');
+      .option('--demo', 'use the database of `npm start`');
 
-  command('list', 'failed and overdue refunds and transfers, and open disputes').action((options) =>
-    withProduct(options, list),
-  );
+  command('list', 'failed and overdue refunds and transfers, and open disputes').action(list);
   command('retry', 'ask Stripe about a payment, and try its failed refund or transfer again')
     .argument('<payment>', 'its id')
     .action(remedy('retry', 'Caught up with Stripe. The server now sends whatever is owed.'));
