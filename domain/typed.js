@@ -52,7 +52,7 @@ export function readPlate(typed) {
 }
 
 export function readEmail(typed) {
-  const email = typed.trim().toLowerCase();
+  const email = typed.normalize('NFC').trim().toLowerCase();
   const isAddress = /^[^\s\p{C}@<>(),;:"]+@[\p{L}\d-]+(\.[\p{L}\d-]+)+$/u.test(email);
   return isAddress ? { value: email } : { reason: 'not_an_email' };
 }

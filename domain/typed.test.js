@@ -72,6 +72,7 @@ test('plates and e-mail addresses', () => {
   ]);
   assertReads(readEmail, [
     ['kari@example.no', ' Kari@Example.NO '],
+    ['kåre@example.no', 'Ka\u030are@example.no'],
     ['not_an_email', 'kari', 'kari@example', 'a@b.no\nBcc: c@d.no', 'a@b.no,c@d.no'],
   ]);
 });

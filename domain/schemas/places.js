@@ -12,7 +12,7 @@ export const placeQuerySchema = record({
   q: text(MAX_PLACE_QUERY_LENGTH).defined(),
   lat: lat().test('pair', 'required', requiredWith('lon')),
   lon: lon().test('pair', 'required', requiredWith('lat')),
-  limit: integer(1, 100).default(8),
+  limit: integer(1, 100).default(50),
 });
 
 export const reverseQuerySchema = record({ lat: lat().required(), lon: lon().required() });

@@ -16,15 +16,21 @@ const readMultipart = multer({ limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fi
   'photo',
 );
 
-async function receivePhoto(req, res) {
+async function readPhoto(req, res) {
   const error = await new Promise((resolve) => readMultipart(req, res, resolve));
   if (error?.code === 'LIMIT_FILE_SIZE') throw photoTooLarge('file_too_large');
   if (error || !req.file) throw invalid({ photo: 'required' });
-  return req.file.buffer;
 }
 
-export function photoRoutes({ db, clock }) {
+export function photoRoutes({ db, clock, idempotency }) {
   const uploads = sharedLimit(db, 'upload', UPLOADS);
+
+  async function receive(req, res, next) {
+    requireProfile(req.user);
+    await uploads.consume(req.user.id);
+    await readPhoto(req, res);
+    next();
+  }
 
   async function sendPhoto(req, res, holderColumn, holderId) {
     const column = parse(sizeSchema, req.query).size ?? 'image';
@@ -38,10 +44,8 @@ export function photoRoutes({ db, clock }) {
   }
 
   return createRouter()
-    .post('/photos', async (req, res) => {
-      requireProfile(req.user);
-      await uploads.consume(req.user.id);
-      const encoded = await reencode(await receivePhoto(req, res));
+    .post('/photos', receive, idempotency, async (req, res) => {
+      const encoded = await reencode(req.file.buffer);
       const id = await storeUpload(db, { ownerId: req.user.id, ...encoded, now: clock.now() });
       res.status(201).json({ id, path: `/api/photos/${id}` });
     })
