@@ -1,4 +1,5 @@
 // Sets the scene for API, app and browser tests, through the HTTP API alone.
+import { bookingSteps } from '../demo/booking.js';
 import { createClient } from '../demo/client.js';
 import { OSLO_CENTRE } from '../domain/geo.js';
 import { osloInstant, toIso } from '../domain/time.js';
@@ -60,26 +61,6 @@ export function createWorld(url) {
     });
   }
 
-  /** The body of a checkout, with a fresh quote. */
-  async function order(by, { id: spaceId }, times) {
-    const input = { spaceId, vehicleId: by.vehicle.id, ...times };
-    const { quoteVersion } = await by.post('/api/quotes', input);
-    return { ...input, quoteVersion, acceptTerms: true };
-  }
-
-  const checkout = async (by, place, times) =>
-    by.post('/api/checkouts', await order(by, place, times));
-
-  const pay = ({ clientSecret }, outcome = 'success', webhook = 'once') =>
-    visitor.post('/demo/pay', { clientSecret, outcome, webhook });
-
-  async function book(by, place, times) {
-    const opened = await checkout(by, place, times);
-    if (opened.status === 'held') await pay(opened);
-    const { bookingId } = await by.get(`/api/checkouts/${opened.id}`);
-    return by.get(`/api/bookings/${bookingId}`);
-  }
-
   return {
     url,
     visitor,
@@ -88,10 +69,7 @@ export function createWorld(url) {
     owner,
     marketplace,
     space,
-    order,
-    checkout,
-    pay,
-    book,
+    ...bookingSteps(url),
     setClock: (reading) => visitor.post('/demo/clock', { now: oslo(reading) }),
     setStripeFault: (fault) => visitor.post('/demo/stripe', { fault }),
     money: () => visitor.get('/demo/money'),
