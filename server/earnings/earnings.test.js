@@ -146,3 +146,29 @@ test('a lost dispute moves rent from transferred to refunded', async () => {
   const { months } = await owner.get('/api/earnings', { year: 2026 });
   assert.deepEqual(months[11], { month: '2026-12', ...amounts(0, 0, 0, 4000) });
 });
+
+test('the ranking follows refunds and lost disputes, and agrees with a recount', async () => {
+  const later = await book(yard, '2027-03-02 10:00', '2027-03-02 11:00');
+  const ranking = async (query) =>
+    (await owner.get('/api/earnings/spaces', query)).items.map((item) => [
+      item.spaceId,
+      item.earnedOre,
+    ]);
+  assert.deepEqual(await ranking({ month: '2027-03' }), [
+    [garage.id, 14000],
+    [yard.id, 1995],
+  ]);
+  await cancel(upcoming);
+  assert.deepEqual(await ranking({ month: '2027-03' }), [
+    [yard.id, later.rentOre],
+    [garage.id, 0],
+  ]);
+  assert.deepEqual(await ranking({ year: 2026 }), [[garage.id, 0]]);
+
+  const { db } = world.product;
+  const kept = () =>
+    db.query('select space_id, period, earned_ore from space_earnings order by 1, 2');
+  const followed = await kept();
+  await db.script('call recount_space_earnings()');
+  assert.deepEqual(await kept(), followed);
+});

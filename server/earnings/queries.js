@@ -45,14 +45,24 @@ export async function yearsOf(db, { ownerId, now }) {
 /** The spaces that had a paid stay in the period, the best earner first. */
 export const spacesIn = (db, { ownerId, now, period }, limit, earnedOre, seq) =>
   db.query(
-    `select e.*, s.title, s.seq, k.earned_ore
-     from (select space_id, ${SUMS} from earnings_between($1, $3, $4, $2) group by space_id) e
-     join spaces s on s.id = e.space_id and s.owner_id = $1,
-     lateral (select upcoming_ore + waiting_ore + transferred_ore as earned_ore) k
-     where $6::bigint is null or (k.earned_ore, s.seq) < ($6, $7::bigint)
-     order by k.earned_ore desc, s.seq desc
-     limit $5`,
-    [ownerId, now, ...boundsOf(period), limit, earnedOre, seq],
+    `select ranked.*, sums.*, (select title from spaces where id = ranked.space_id)
+     from (
+       select space_id, earned_ore, seq from space_earnings
+       where owner_id = $1 and period = $5 and (earned_ore, seq) < ($7, $8)
+       order by earned_ore desc, seq desc
+       limit $6
+     ) ranked,
+     lateral (select ${SUMS} from earnings_between($1, $3, $4, $2) where space_id = ranked.space_id) sums
+     order by earned_ore desc, seq desc`,
+    [
+      ownerId,
+      now,
+      ...boundsOf(period),
+      period,
+      limit,
+      earnedOre ?? Number.MAX_SAFE_INTEGER,
+      seq ?? 0,
+    ],
   );
 
 /** The period's lines past a key, latest first unless `oldestFirst`. */
