@@ -5,44 +5,48 @@ import { marketplaceFilterSchema } from '../../domain/schemas/marketplace.js';
 import { listPage } from '../http/paging.js';
 import { presentMarketplace } from './present.js';
 
-const countOf = (status) =>
-  `(select count(*) from memberships where marketplace_id = m.id and status = '${status}')`;
+const members = (status) => `memberships where marketplace_id = m.id and status = '${status}'`;
+const countTo100 = (rows) => `(select count(*) from (select from ${rows} limit 100) capped)`;
 
+// `offset 0` keeps each check a look-up for its row, so that the count can stop early.
 const ADMIN_WORK = `case when ms.role = 'admin' then json_build_object(
-  'pendingCount', ${countOf('pending')},
-  'openReportCount', (
-    select count(*) from reports r join report_handlers h on h.report_id = r.id
-    where r.marketplace_id = m.id and r.status = 'open' and h.user_id = $1
-  ),
-  'openClaimCount', (
-    select count(*) from claim_deciders
-    where marketplace_id = m.id and status = 'open' and user_id = $1
-  )
+  'pendingCount', ${countTo100(members('pending'))},
+  'openReportCount', ${countTo100(`reports r where marketplace_id = m.id and status = 'open'
+    and exists (select from report_handlers where report_id = r.id and user_id = $1 offset 0)`)},
+  'openClaimCount', ${countTo100(`claims c where marketplace_id = m.id and status = 'open'
+    and exists (select from claim_deciders where booking_id = c.booking_id and user_id = $1 offset 0)`)}
 ) end`;
 
 const COLUMNS = `m.*, ms.marketplace_id, ms.user_id, ms.role, ms.status, ms.note, ms.requested_at,
-  ms.decided_at, ${countOf('approved')} as member_count, ${ADMIN_WORK} as admin_work`;
+  ms.decided_at, (select count(*) from ${members('approved')}) as member_count,
+  ${ADMIN_WORK} as admin_work`;
 
 const WITH_MEMBERSHIP = `marketplaces m
   left join memberships ms on ms.marketplace_id = m.id and ms.user_id = $1`;
 
-const DISTANCE = `case when $2::float8 is not null then
-  2 * ${EARTH_RADIUS_M} * asin(least(1, sqrt(
-    sind((m.lat - $2) / 2) ^ 2 + cosd(m.lat) * cosd($2) * sind((m.lon - $3::float8) / 2) ^ 2
-  ))) end`;
+const CHORD = '(on_sphere(m.lat, m.lon) <-> on_sphere($2, $3))';
+const DISTANCE_M = `2 * ${EARTH_RADIUS_M} * asin(least(${CHORD} / 2, 1))`;
+const COVERS = `box_around(m.lat, m.lon, m.radius_km) @> on_sphere($2, $3)
+  and ${DISTANCE_M} <= m.radius_km * 1000`;
 
-const NEAREST_FIRST = { column: 'distance_m', type: 'float8', key: { distanceM: 'number' } };
-const BY_NAME = { column: 'folded_name', type: 'text', key: { foldedName: 'text' } };
+const NEAREST_FIRST = { rank: CHORD, type: 'float8', kind: 'number' };
+const BY_NAME = { rank: 'm.folded_name', type: 'text', kind: 'text' };
 
-const listSql = ({ column, type }) => `
-  select ${COLUMNS}, distance_m
-  from ${WITH_MEMBERSHIP} cross join lateral (select ${DISTANCE} as distance_m) measured
-  where not m.closed
-    and strpos(m.folded_name, fold_marketplace_name($4)) > 0
-    and ($5::text is null or (ms.status = 'approved' and ($5 = 'mine' or ms.role = 'admin')))
-    and (not $6 or distance_m <= m.radius_km * 1000)
-    and ($8::${type} is null or (${column}, m.id) > ($8, $9::uuid))
-  order by ${column}, m.id
+// An index gives the nearest first only when nothing else is ordered by, so ties are cut afterwards.
+const listSql = ({ rank, type }) => `
+  with page as (
+    select m.id, ${rank} as rank from ${WITH_MEMBERSHIP}
+    where not m.closed
+      and strpos(m.folded_name, fold_marketplace_name($4)) > 0
+      and ($5::text is null or (ms.status = 'approved' and ($5 = 'mine' or ms.role = 'admin')))
+      and (not $6 or ${COVERS})
+      and ($8::${type} is null or (${rank}, m.id) > ($8, $9::uuid))
+    order by rank
+    fetch first ($7) rows with ties
+  )
+  select ${COLUMNS}, page.rank, case when $2 is not null then ${DISTANCE_M} end as distance_m
+  from ${WITH_MEMBERSHIP} join page on page.id = m.id
+  order by page.rank, m.id
   limit $7`;
 
 export function listMarketplaces(db, viewerId, query) {
@@ -50,7 +54,7 @@ export function listMarketplaces(db, viewerId, query) {
   const { lat = null, lon = null, q = '', scope = null, covers = false } = filter;
   const order = lat === null ? BY_NAME : NEAREST_FIRST;
   return listPage(query, {
-    key: { ...order.key, id: 'id' },
+    key: { rank: order.kind, id: 'id' },
     fetch: (...page) => db.query(listSql(order), [viewerId, lat, lon, q, scope, covers, ...page]),
     present: presentMarketplace,
   });

@@ -98,6 +98,20 @@ test('the list is nearest first, or by name, and is filtered and paged', async (
   });
 });
 
+test('marketplaces with one centre are each listed once, and cover up to their very edge', async () => {
+  const [founder, areaCentre] = [await world.user(), { lat: 78.22, lon: 15.65 }];
+  const names = ['A', 'B', 'C', 'D', 'E'].map((block) => `Svalbard ${block}`);
+  for (const name of names) await world.marketplace(founder, { name, areaCentre, radiusKm: 50 });
+  const covering = async (lon) =>
+    (await allNames(founder, { lat: 78.22, lon, covers: true })).sort();
+  const [inside, outside] = [17.85, 17.86];
+  assert.deepEqual(
+    [inside, outside].map((lon) => distanceM(areaCentre, { lat: 78.22, lon }) <= 50_000),
+    [true, false],
+  );
+  assert.deepEqual([await covering(inside), await covering(outside)], [names, []]);
+});
+
 test('someone rejected or removed may apply again after 7 days, and not by leaving', async () => {
   await world.setClock('2027-02-01 12:00');
   const [rejected, removed] = [await community(), await withMember()];

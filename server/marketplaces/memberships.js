@@ -5,8 +5,9 @@ import { toIso } from '../../domain/time.js';
 import { personJson } from '../accounts/present.js';
 import { insertRow } from '../db/columns.js';
 
-const MEMBERS = `select ms.*, ${personJson('u')} as person
-  from memberships ms join users u on u.id = ms.user_id where ms.marketplace_id = $1`;
+// A subquery, unlike a join, runs only for the rows that are left when the page has been cut.
+const MEMBERS = `select ms.*, (select ${personJson('u')} from users u where u.id = ms.user_id) as person
+  from memberships ms where ms.marketplace_id = $1`;
 
 const findMember = (db, marketplaceId, userId) =>
   db.one(`${MEMBERS} and ms.user_id = $2`, [marketplaceId, userId]);
