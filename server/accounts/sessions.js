@@ -10,10 +10,7 @@ export function bearerToken(req) {
   return token;
 }
 
-const SESSION_USER = {
-  name: 'session user',
-  text: 'select id, has_profile from session_users where token_hash = $1',
-};
+const SESSION_USER = 'select id, has_profile from session_users where token_hash = $1';
 
 export function createSessions({ db, clock, hooks }) {
   async function endWhere(tx, condition, value) {

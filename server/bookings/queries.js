@@ -34,8 +34,7 @@ const OWN_BOOKING = 'select * from bookings where id = $1 and $2 in (driver_id, 
 
 /** A booking to which the user is a party, or a `not_found` refusal. */
 export async function ownBooking(db, userId, bookingId) {
-  const statement = { name: 'own booking', text: detailed(OWN_BOOKING) };
-  return readDetailed(found(await db.one(statement, [bookingId, userId])));
+  return readDetailed(found(await db.one(detailed(OWN_BOOKING), [bookingId, userId])));
 }
 
 export const lockBooking = async (tx, bookingId) =>

@@ -10,9 +10,7 @@ const MAX_CANCELLATIONS = 5;
 
 // A hold that was replaced or given up counts as lapsed for the part of its time that it stood.
 // One that never got a payment intent is not the driver's fault.
-const USAGE = {
-  name: 'checkout usage',
-  text: `select
+const USAGE = `select
     (select count(*) from checkouts
      where driver_id = $1 and status = 'held' and expires_at > $3 and space_id <> $2) as holds,
     (select count(*) from bookings where driver_id = $1 and phase = 'upcoming') as upcoming,
@@ -22,8 +20,7 @@ const USAGE = {
             from payments where checkout_id = c.id)) as lapsed_ms,
     (select count(*) from bookings
      where driver_id = $1 and cancelled_by = 'driver' and cancelled_at > $4 and total_ore > 0)
-      as cancellations`,
-};
+      as cancellations`;
 
 /** A hold at the same space is about to be replaced, so it does not count. */
 export async function requireWithinLimits(db, { driverId, spaceId, isPaid, now }) {

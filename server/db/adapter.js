@@ -15,19 +15,17 @@ function camelRow(row) {
 }
 
 function queryMethods(connection) {
-  const query = async (statement, params = []) =>
-    (await connection.run(statement, params)).rows.map(camelRow);
+  const query = async (sql, params = []) => (await connection.run(sql, params)).rows.map(camelRow);
   return {
     query,
-    one: async (statement, params) => (await query(statement, params))[0],
+    one: async (sql, params) => (await query(sql, params))[0],
     script: connection.script,
   };
 }
 
 /**
  * The one interface to both drivers. `query` gives rows with camelCase keys and `one` the first.
- * A statement is SQL text, or `{name, text}` to have PostgreSQL keep it prepared. Inside
- * `tx(work)` use only the handle that `work` is given: an outer query would wait for ever.
+ * Inside `tx(work)` use only the handle that `work` is given: an outer query would wait for ever.
  */
 export function createAdapter(driver) {
   return {

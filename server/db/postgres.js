@@ -1,13 +1,13 @@
 import pg from 'pg';
 import { PARSERS, createAdapter } from './adapter.js';
+import { createStatements } from './statements.js';
 
 const types = {
   getTypeParser: (oid, format) => PARSERS[oid] ?? pg.types.getTypeParser(oid, format),
 };
 
-const connectionOver = (client) => ({
-  run: (statement, values) =>
-    client.query(typeof statement === 'string' ? statement : { ...statement }, values),
+const connectionOver = (client, statements) => ({
+  run: (sql, values) => statements.run(client, sql, values),
   script: async (sql) => [await client.query(sql)].flat().at(-1),
 });
 
@@ -29,8 +29,9 @@ export function openPostgres(connectionString, { log, poolSize = 10 }) {
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('connect', reclaimWhenDead);
 
+  const statements = createStatements();
   return createAdapter({
-    ...connectionOver(pool),
+    ...connectionOver(pool, statements),
     pool,
     close: () => pool.end(),
     async transaction(work) {
@@ -38,7 +39,7 @@ export function openPostgres(connectionString, { log, poolSize = 10 }) {
       let broken;
       try {
         await client.query('begin');
-        const result = await work(connectionOver(client));
+        const result = await work(connectionOver(client, statements));
         await client.query('commit');
         return result;
       } catch (error) {

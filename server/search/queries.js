@@ -25,10 +25,7 @@ const LISTINGS = `
   join marketplaces m on m.id = s.marketplace_id`;
 
 // The subquery hides the number of ids from the planner, which then keeps one plan for all.
-const LISTINGS_BY_ID = {
-  name: 'listings by id',
-  text: `${LISTINGS} where s.id = any((select $1::uuid[])::uuid[])`,
-};
+const LISTINGS_BY_ID = `${LISTINGS} where s.id = any((select $1::uuid[])::uuid[])`;
 
 /** Runs `read(from, to)` over 0 to `count` in pieces, so the database works while we parse. */
 async function readInPieces(count, read) {
@@ -51,10 +48,7 @@ export async function loadAllListings(db) {
   );
 }
 
-const CATCH_UP = {
-  name: 'search catch up',
-  text: 'select search_catch_up($1::text::pg_snapshot, $2::text::json) as news',
-};
+const CATCH_UP = 'select search_catch_up($1::text::pg_snapshot, $2::text::json) as news';
 
 /** `{snapshot, databaseStart, changedIds, viewers}`: see the function in the search migration. */
 export const readNews = async (db, seenSnapshot, askers) =>

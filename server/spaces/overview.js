@@ -7,9 +7,7 @@ import { listPage } from '../http/paging.js';
 import { presentListing } from './present.js';
 import { presentVisit } from './visits.js';
 
-const CARDS = {
-  name: 'my spaces',
-  text: `
+const CARDS = `
     select s.id, s.seq, s.owner_id, s.marketplace_id, s.title, s.address, s.lat, s.lon,
       s.max_length_cm, s.max_height_cm, s.has_charger, s.price_ore_per_hour, s.instant_book,
       s.cancellation_hours, s.photo_ids, s.active, s.windows, s.open_periods, s.blocked_dates,
@@ -44,8 +42,7 @@ const CARDS = {
       where b.space_id = s.id and b.end_at > $4 and b.status in ('pending', 'confirmed', 'active')
       order by b.end_at limit 1
     ) next on true
-    order by s.seq desc`,
-};
+    order by s.seq desc`;
 
 /** What a space is doing now, and until when; `until` is null when no change is in sight. */
 function stateOf(space, nextBooking, now) {

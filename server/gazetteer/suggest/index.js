@@ -6,10 +6,8 @@ import { rankPlaces } from './rank.js';
 // More streets are looked at than shown, since some of them lack the house number.
 const SPARE_CANDIDATES = 8;
 
-const REVISION = { name: 'gazetteer revision', text: 'select revision from gazetteer_state' };
-const HOUSES = {
-  name: 'gazetteer houses',
-  text: `select revision, (
+const REVISION = 'select revision from gazetteer_state';
+const HOUSES = `select revision, (
       select json_agg(array(
         select to_json(house) from (
           select town, street, number, letter, postcode, lat, lon from addresses
@@ -20,8 +18,7 @@ const HOUSES = {
       from unnest($1::text[], $2::text[], $3::int[])
         with ordinality wanted (town, street, number, position)
     ) as houses
-    from gazetteer_state`,
-};
+    from gazetteer_state`;
 
 /** In one round trip: the gazetteer's revision, and each candidate's addresses with its number. */
 function lookUp(db, candidates) {
