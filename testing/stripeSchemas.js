@@ -56,10 +56,20 @@ export function requestFault({ operation, params }) {
   return `${operation}: ${JSON.stringify(ajv.errors)}`;
 }
 
+/** Gives `{checked, faults}`, which follow the requests that reach the stand-in from now on. */
+export function watchStripeRequests({ requests }) {
+  const seen = { checked: 0, faults: new Set() };
+  if (!reference || !requests) return seen;
+  requests.on('request', (request) => {
+    const fault = requestFault(request);
+    if (fault) seen.faults.add(fault);
+    seen.checked += 1;
+  });
+  return seen;
+}
+
 /** Fails the test file if the stand-in is sent a request that Stripe's schemas do not allow. */
-export function checkStripeRequests({ requests }) {
-  if (!reference || !requests) return;
-  const sent = [];
-  requests.on('request', (request) => sent.push(request));
-  after(() => assert.deepEqual([...new Set(sent.map(requestFault))].filter(Boolean), []));
+export function checkStripeRequests(standIn) {
+  const { faults } = watchStripeRequests(standIn);
+  after(() => assert.deepEqual([...faults], []));
 }
