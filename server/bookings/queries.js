@@ -57,10 +57,6 @@ export async function listBookings(db, userId, filter, limit, [startAt, seq]) {
     ),
   );
   const page = `select * from (${walks.join(' union all ')}) walks ${order} limit $4`;
-  const statement = {
-    name: `bookings ${[role, when, status]}`,
-    text: `${detailed(page)} ${order}`,
-  };
-  const rows = await db.query(statement, [userId, startAt, seq ?? 0, limit]);
+  const rows = await db.query(`${detailed(page)} ${order}`, [userId, startAt, seq ?? 0, limit]);
   return rows.map(readDetailed);
 }
