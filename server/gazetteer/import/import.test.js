@@ -115,7 +115,7 @@ test('a file as a spreadsheet saves it gives the same addresses', async () => {
 test("Kartverket's rows are read in each coordinate system, and their areas derived", async () => {
   const rows = kartverket(
     kartverketRow(1, '4258;60;9'),
-    kartverketRow(2, '25832;6651411.19;500000'),
+    kartverketRow(2, '25832;6,651,411.19;500.000,00'),
     kartverketRow(3, '25833;6666593.57;165640.33'),
     kartverketRow(4, '25833;6734354;-32000', '"Vest" gate'),
     'PRØVEDAL;matrikkeladresse;;;;4258;60;9;5003;BERG I DAL;;',

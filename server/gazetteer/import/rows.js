@@ -72,8 +72,15 @@ function postcode(row, column) {
   return digits.padStart(4, '0');
 }
 
+// Before a decimal mark of the other kind, a comma or point can only part thousands.
+const THOUSANDS_MARK = /,(?=(\d{3},)*\d{3}\.\d+$)|\.(?=(\d{3}\.)*\d{3},\d+$)/g;
+
 function coordinate(row, column) {
-  const text = trimmed(row[column]).replace(',', '.').replace('−', '-').replace(/\s/g, '');
+  const text = trimmed(row[column])
+    .replace(THOUSANDS_MARK, '')
+    .replace(',', '.')
+    .replace('−', '-')
+    .replace(/\s/g, '');
   return /^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i.test(text)
     ? Number(text)
     : refuse(column, row[column], 'a number');
