@@ -1,5 +1,3 @@
-import nodemailer from 'nodemailer';
-
 const TIMEOUT_MS = 10_000;
 
 /** Sends `{to, subject, text}` through the operator's SMTP server. */
@@ -9,6 +7,11 @@ export function createMailer({ url, from }) {
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   };
-  const transport = nodemailer.createTransport({ url, ...timeouts }, { from });
-  return { send: (message) => transport.sendMail(message) };
+  return {
+    async send(message) {
+      // Loaded on first use, so that commands and start-up do not wait for it.
+      const { createTransport } = await import('nodemailer');
+      return createTransport({ url, ...timeouts }, { from }).sendMail(message);
+    },
+  };
 }
