@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { plainPhoto } from '../../testing/photos.js';
 import { assertRefused, startTestServer } from '../../testing/server.js';
 import { createLog } from '../log.js';
 import { DEFAULT_SETTINGS } from '../settings.js';
@@ -49,6 +50,25 @@ test('a repeat is the same whatever the order of its keys', async () => {
   const first = await add(car);
   assert.deepEqual((await add({ heightCm: car.heightCm, ...car })).body, first.body);
   assert.notEqual((await add({ ...car, plate: 'EL54321' })).body.id, first.body.id);
+});
+
+test('a repeated upload gives its first answer, but another file or a cut-off try does not count', async () => {
+  const user = await world.user();
+  const upload = (bytes) => {
+    const form = new FormData();
+    form.set('photo', new Blob([bytes]), 'photo.jpg');
+    return user.send('POST', '/api/photos', form, { 'Idempotency-Key': 'one' });
+  };
+  const cutOff = user.send('POST', '/api/photos', new FormData(), { 'Idempotency-Key': 'one' });
+  await assertRefused(cutOff, 400, 'invalid', { photo: 'required' });
+
+  const [small, large] = await Promise.all(
+    [40, 80].map((side) => plainPhoto(side, side).toBuffer()),
+  );
+  const first = await upload(small);
+  assert.equal(first.status, 201);
+  assert.deepEqual((await upload(small)).body, first.body);
+  assert.notEqual((await upload(large)).body.id, first.body.id);
 });
 
 test('an empty body of any type is no body', async () => {
