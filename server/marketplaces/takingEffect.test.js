@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NEXT_WEEK, apply } from '../../testing/privateScene.js';
 import { assertRefused, startTestServer } from '../../testing/server.js';
+import { connect } from '../../testing/sockets.js';
 import { stay } from '../../testing/world.js';
 
 const world = await startTestServer();
@@ -65,3 +66,25 @@ for (const [change, visibility, make] of CHANGES) {
     assert.equal((await driver.post(`/api/bookings/${booking.id}/cancel`)).status, 'cancelled');
   });
 }
+
+test('a change of membership is told once to its user and the admins, and to no other member', async () => {
+  const { admin, owner, marketplace, path } = await bookedScene('private');
+  const applicant = await world.user();
+  const sockets = await Promise.all([applicant, admin, owner].map((u) => connect(world.url, u)));
+  await applicant.post(`${path}/join`, {});
+  await applicant.post(`${path}/join`, { note: 'H0203' });
+  await admin.patch(`${path}/members/${applicant.id}`, { status: 'approved' });
+  await admin.patch(`${path}/members/${applicant.id}`, { role: 'admin' });
+  await applicant.post(`${path}/leave`);
+
+  const about = { marketplaceId: marketplace.id, userId: applicant.id };
+  const told = [
+    { ...about, was: null, status: 'pending', actorId: applicant.id },
+    { ...about, was: 'pending', status: 'approved', actorId: admin.id },
+    { ...about, was: 'approved', status: 'approved', actorId: admin.id },
+    { ...about, was: 'approved', status: null, actorId: applicant.id },
+  ];
+  for (const [i, expected] of [told, told, []].entries()) {
+    assert.deepEqual(await sockets[i].received('membership:status', expected.length), expected);
+  }
+});
