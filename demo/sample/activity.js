@@ -51,6 +51,7 @@ export async function createActivity({ url, product }, { people, spaces, coopera
     await travelTo(at(days - 1, 19));
     const guest = i % 2 ? driver : neighbours[i];
     await talk(await book(guest, spaces.garage, hours(days, 8, 13 + i)), ...texts);
+    await travelTo(at(days + 1, 13 + i));
   }
   await travelTo(at(-9, 10));
   const refused = await book(driver, spaces.courtyard, hours(-7, 17, 22));
@@ -64,6 +65,7 @@ export async function createActivity({ url, product }, { people, spaces, coopera
     'Takk for lånet!',
     'Bare hyggelig.',
   );
+  await travelTo(at(-3, 18));
   await talk(
     await book(neighbours[5], spaces.garage, hours(-2, 9, 16)),
     'Jeg kommer litt over ni.',
@@ -71,6 +73,7 @@ export async function createActivity({ url, product }, { people, spaces, coopera
   const thwarted = await book(neighbours[3], spaces.neighbours, hours(-1, 9, 12));
   await travelTo(at(-1, 9) + 10 * MINUTE);
   await act(neighbours[3], thwarted, 'claim', { text: 'Det sto en tilhenger på plassen.' });
+  await travelTo(at(-1, 16));
 
   const thisHour = Math.floor(now / HOUR) * HOUR;
   await travelTo(thisHour - 2 * HOUR);
