@@ -46,16 +46,17 @@ testInBothLanguages(
     await inspect(page, 'marketplace-pending');
 
     const adminPage = await open(admin, '/profile');
-    await press(adminPage, t('community.admin.entry'));
+    await pressRow(adminPage, `${t('community.admin.entry')} 1`);
     await expectText(adminPage, NAME);
     await inspect(adminPage, 'admin-overview');
     await pressRow(adminPage, `${t('community.admin.sections.pending.title')} 1`);
     await expectText(adminPage, 'Leilighet H0203');
     await inspect(adminPage, 'admin-pending');
     await press(adminPage, t('community.members.approve'));
+    await expectText(page, t('messaging.push.membership.approved'));
     await expectText(adminPage, t('community.admin.sections.pending.empty'));
+    await inspect(adminPage, 'admin-pending-empty');
 
-    await page.reload();
     await expectText(page, SPACE);
     await inspect(page, 'marketplace-member');
     allowFault(/404.*\/spaces/);
@@ -184,6 +185,8 @@ testInBothLanguages(
     await world.product.features.gazetteer.ensureTowns();
     const admin = await world.user();
     const page = await open(admin, '/admin');
+    await expectText(page, t('community.admin.emptyTitle'));
+    await inspect(page, 'admin-empty');
     await press(page, t('community.form.start'));
     await page.getByLabel(t('community.form.name'), { exact: true }).fill(NAME);
     await press(page, t('community.form.create'));

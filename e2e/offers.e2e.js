@@ -53,6 +53,10 @@ testInBothLanguages(
     }
     await inspect(page, 'offer');
     await inspect(ownerPage, 'answer-request-sent');
+    await press(ownerPage, t('messaging.offer.view'));
+    await expectText(ownerPage, t('owner.price.youGet'));
+    await inspect(ownerPage, 'offer-sent');
+    await press(ownerPage, t('common.back'));
 
     await press(page, t('bookings.terms.accept'), 'checkbox');
     await press(page, t('messaging.offer.acceptAndPay', { total: formatOre(4400, language) }));
@@ -74,7 +78,7 @@ testInBothLanguages(
 
 testInBothLanguages(
   'an offer opened before sign-in shows once after it, and not at the next launch',
-  async ({ world, open, t }) => {
+  async ({ world, open, t, language }) => {
     const account = { email: 'dina@example.com', password: 'a long sample password' };
     const driver = createClient(world.url, await startSignIn(world.url).token('register', account));
     await driver.patch('/api/me', { displayName: 'Dina Driver', phone: '41234567' });
@@ -107,7 +111,7 @@ testInBothLanguages(
       t('common.tabWithBadge', { title: t('common.tabs.Bookings'), count: 1 }),
       'tab',
     );
-    await expectText(relaunched, t('messaging.offer.waiting'));
+    await expectText(relaunched, t('messaging.offer.priced', { price: formatOre(6600, language) }));
     await inspect(relaunched, 'waiting-offer');
   },
 );

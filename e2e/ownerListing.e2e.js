@@ -202,50 +202,48 @@ test('acceptance check 2: a space at 20 kr an hour appears on Explore for member
   expect((await outsider.get('/api/spaces', search)).items).toEqual([]);
 });
 
-test('a refused photo says why, a failed one is retried, and the draft outlives it all', async ({
-  world,
-  open,
-  t,
-  allowFault,
-}) => {
-  const owner = await world.owner();
-  const { id } = await world.space(owner);
-  const page = await open(owner, `/space-form?spaceId=${id}`);
-  await openStep(page, t, 'about');
-  await field(page, t, 'title').fill('Nytt navn');
-  await openStep(page, t, 'photos');
+testInBothLanguages(
+  'a refused photo says why, a failed one is retried, and the draft outlives it all',
+  async ({ world, open, t, allowFault }) => {
+    const owner = await world.owner();
+    const { id } = await world.space(owner);
+    const page = await open(owner, `/space-form?spaceId=${id}`);
+    await openStep(page, t, 'about');
+    await field(page, t, 'title').fill('Nytt navn');
+    await openStep(page, t, 'photos');
 
-  const whole = await sidewaysPhoto();
-  const refused = {
-    not_an_image: Buffer.from('Dear neighbour'),
-    damaged_image: whole.subarray(0, whole.length / 2),
-    file_too_large: Buffer.concat([whole], MAX_PHOTO_BYTES + 1),
-    too_many_pixels: await plainPhoto(10_000, 5001).toBuffer(),
-  };
-  await addPhotos(page, t, refused);
-  for (const reason of Object.keys(refused)) {
-    await expectText(page, `${reason}: ${t(`reasons.${reason}`)}`);
-  }
-  await inspect(page, 'form-photos-refused');
-  await press(page, t('common.save'));
-  await expectText(page, t('reasons.photos_pending'));
-  const dismiss = page.getByRole('button', { name: t('common.remove'), exact: true });
-  while (await dismiss.count()) await dismiss.first().click();
+    const whole = await sidewaysPhoto();
+    const refused = {
+      not_an_image: Buffer.from('Dear neighbour'),
+      damaged_image: whole.subarray(0, whole.length / 2),
+      file_too_large: Buffer.concat([whole], MAX_PHOTO_BYTES + 1),
+      too_many_pixels: await plainPhoto(10_000, 5001).toBuffer(),
+    };
+    await addPhotos(page, t, refused);
+    for (const reason of Object.keys(refused)) {
+      await expectText(page, `${reason}: ${t(`reasons.${reason}`)}`);
+    }
+    await inspect(page, 'form-photos-refused');
+    await press(page, t('common.save'));
+    await expectText(page, t('reasons.photos_pending'));
+    const dismiss = page.getByRole('button', { name: t('common.remove'), exact: true });
+    while (await dismiss.count()) await dismiss.first().click();
 
-  allowFault(/api\/photos/);
-  await page.route('**/api/photos', (route) => route.abort(), { times: 1 });
-  await addPhotos(page, t, { 'gate.jpg': whole });
-  await press(page, t('common.retry'));
-  await expect(photo(page, t, 1)).toBeVisible();
+    allowFault(/api\/photos/);
+    await page.route('**/api/photos', (route) => route.abort(), { times: 1 });
+    await addPhotos(page, t, { 'gate.jpg': whole });
+    await press(page, t('common.retry'));
+    await expect(photo(page, t, 1)).toBeVisible();
 
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('/api/photos/'));
-  await page.reload();
-  await expectText(page, t('owner.form.resumed'));
-  await press(page, t('common.save'));
-  await expectText(page, t('owner.saved'));
-  const { title, photos } = await onlySpaceOf(owner);
-  expect([title, photos.length]).toEqual(['Nytt navn', 1]);
-});
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('/api/photos/'));
+    await page.reload();
+    await expectText(page, t('owner.form.resumed'));
+    await press(page, t('common.save'));
+    await expectText(page, t('owner.saved'));
+    const { title, photos } = await onlySpaceOf(owner);
+    expect([title, photos.length]).toEqual(['Nytt navn', 1]);
+  },
+);
 
 test('the owner’s position gives the address, and the pin is nudged from there', async ({
   world,
@@ -271,3 +269,24 @@ test('the owner’s position gives the address, and the pin is nudged from there
   await moved;
   await expect(field(page, t, 'address')).toHaveValue('Storgata 12, Oslo');
 });
+
+testInBothLanguages(
+  'where no marketplace covers the space, the owner starts one and goes on',
+  async ({ world, open, t }) => {
+    const owner = await world.user();
+    const page = await open(owner, '/space-form', AT_CENTRE);
+    await press(page, t('owner.place.here'));
+    await expectText(page, t('owner.place.none'));
+    await page.setViewportSize({ width: 360, height: 640 });
+    await press(page, t('common.continue'));
+    await expect(page.getByText(t('reasons.no_marketplace'))).toBeInViewport();
+    await inspect(page, 'form-no-marketplace');
+    await press(page, t('community.form.start'));
+    await page.getByLabel(t('community.form.name'), { exact: true }).fill('Storgata sameie');
+    await press(page, t('community.form.create'));
+    await expect(page.getByRole('radio', { name: 'Storgata sameie', checked: true })).toBeVisible();
+    expect((await owner.get('/api/marketplaces')).items).toMatchObject([
+      { areaCentre: OSLO_CENTRE },
+    ]);
+  },
+);

@@ -85,7 +85,7 @@ testInBothLanguages(
     }
 
     await choose('pause');
-    await press(page, t('common.cancel'));
+    await press(page, t('owner.clash.drop'));
     expect((await saved()).active).toBe(true);
     await choose('pause');
     await press(page, t('owner.clash.refund', { amount: formatOre(6600, language) }), 'checkbox');
@@ -111,27 +111,25 @@ testInBothLanguages(
   },
 );
 
-test('a stale form says what the other device changed, and does not undo it', async ({
-  world,
-  open,
-  t,
-  allowFault,
-}) => {
-  allowFault(/409/);
-  const { owner, space, saved } = await scene(world);
-  const page = await open(owner, `/space-form?spaceId=${space.id}`);
-  await openStep(page, t, 'about');
-  await field(page, t, 'title').fill('Fra nettbrettet');
-  await field(page, t, 'rules').fill('Ingen tilhenger.');
-  const fromPhone = { title: 'Fra mobilen', blockedDates: ['2027-02-09'] };
-  await owner.patch(`/api/spaces/${space.id}`, fromPhone);
+testInBothLanguages(
+  'a stale form says what the other device changed, and does not undo it',
+  async ({ world, open, t, allowFault }) => {
+    allowFault(/409/);
+    const { owner, space, saved } = await scene(world);
+    const page = await open(owner, `/space-form?spaceId=${space.id}`);
+    await openStep(page, t, 'about');
+    await field(page, t, 'title').fill('Fra nettbrettet');
+    await field(page, t, 'rules').fill('Ingen tilhenger.');
+    const fromPhone = { title: 'Fra mobilen', blockedDates: ['2027-02-09'] };
+    await owner.patch(`/api/spaces/${space.id}`, fromPhone);
 
-  await press(page, t('common.save'));
-  await expectText(page, t('owner.conflict.replaces', { fields: t('owner.fields.title') }));
-  await inspect(page, 'form-conflict');
-  expect(await saved()).toMatchObject({ ...fromPhone, rules: space.rules });
-  await press(page, t('owner.conflict.keepTheirs'));
-  await press(page, t('common.save'));
-  await expectText(page, t('owner.saved'));
-  expect(await saved()).toMatchObject({ ...fromPhone, rules: 'Ingen tilhenger.' });
-});
+    await press(page, t('common.save'));
+    await expectText(page, t('owner.conflict.replaces', { fields: t('owner.fields.title') }));
+    await inspect(page, 'form-conflict');
+    expect(await saved()).toMatchObject({ ...fromPhone, rules: space.rules });
+    await press(page, t('owner.conflict.keepTheirs'));
+    await press(page, t('common.save'));
+    await expectText(page, t('owner.saved'));
+    expect(await saved()).toMatchObject({ ...fromPhone, rules: 'Ingen tilhenger.' });
+  },
+);

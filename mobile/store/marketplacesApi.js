@@ -3,7 +3,8 @@ import { api, onSuccess, paged, patch, post } from './api';
 const pathOf = (id) => `/api/marketplaces/${id}`;
 
 // Membership and visibility decide which spaces and requests a user sees.
-const invalidatesTags = onSuccess(['Marketplace', 'Space', 'Request']);
+export const MEMBERSHIP_TAGS = ['Marketplace', 'Space', 'Request'];
+const invalidatesTags = onSuccess(MEMBERSHIP_TAGS);
 
 export const {
   useMarketplacesInfiniteQuery,

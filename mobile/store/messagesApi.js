@@ -34,7 +34,7 @@ export const messagesApi = api.injectEndpoints({
       ...keptOffline('badges'),
     }),
     bookingChanges: build.query({
-      query: () => '/api/booking-changes?limit=5',
+      query: () => '/api/booking-changes?limit=20',
       providesTags: ['Badge'],
     }),
     markBookingsSeen: build.mutation({

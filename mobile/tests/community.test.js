@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform, Share } from 'react-native';
 import { loadToken } from '../platform/tokenStore';
 import { openScreen, press, world } from './support/app';
@@ -23,17 +23,21 @@ test('a private marketplace is found by name, and asked to join with a note', as
   expect((await admin.get(`${path}/members`, { status: 'pending' })).items[0].note).toBe('H0203');
 });
 
-test('an admin shares the invite link and approves a neighbour', async () => {
+test('an admin is led by badges to an applicant, approves them and invites more', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const { admin, id, path } = await privateMarketplace('Bekkefaret');
   const neighbour = await world.user('Rolf Ruud');
   await neighbour.post(`${path}/join`);
-  await openScreen(admin, 'AdminOverview');
-  await press('Share invite link');
-  expect(share.mock.calls[0][0].message).toContain(`${world.url}/marketplaces/${id}`);
+  await openScreen(admin, 'Messages');
+  await press('Profile, 1 new', 'tab');
+  const entry = await screen.findByRole('button', { name: 'Marketplace administration' });
+  await within(entry).findByText('1');
+  fireEvent.press(entry);
   await press(/^Waiting to join/);
   await press('Approve');
   await screen.findByText('Nothing here now');
+  await press('Share invite link');
+  expect(share.mock.calls[0][0].message).toContain(`${world.url}/marketplaces/${id}`);
   expect((await neighbour.get(path)).membership.status).toBe('approved');
 });
 

@@ -1,6 +1,7 @@
 import { OSLO_CENTRE } from '@naboplass/domain/geo';
+import { osloDate } from '@naboplass/domain/time';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { write } from '../../testing/chat';
 import { requestParking, sendOffer } from '../../testing/offers';
 import { signIn } from '../platform/signIn';
@@ -179,4 +180,51 @@ test('an owner answers an open request, and withdraws the offer', async () => {
   await press('Withdraw the offer');
   await screen.findByText('Withdrawn');
   expect((await driver.get('/api/offers')).items).toMatchObject([{ status: 'withdrawn' }]);
+});
+
+test('a request is counted on My spaces, and closed hours are opened for just its stay', async () => {
+  const { owner, space, request } = await scene();
+  const path = `/api/spaces/${space.id}`;
+  await owner.patch(path, { windows: [], blockedDates: [osloDate(request.start)] });
+  await openLive(owner, 'MySpaces');
+  const requests = await screen.findByRole('button', { name: 'Requests' });
+  await within(requests).findByText('1');
+  fireEvent.press(requests);
+  await press(/Within 1/);
+  await press('See the blocked day');
+  await press('Unblock this day');
+  await screen.findByRole('button', { name: 'Block this day', disabled: false });
+  await press('Back');
+  await press('Open these hours');
+  await press('Send offer');
+  await screen.findByText('Awaiting answer');
+  expect((await owner.get(path)).openPeriods).toEqual([{ start: request.start, end: request.end }]);
+});
+
+test('several offers and changes are a row each on Bookings, until they are opened', async () => {
+  const { owner, driver, space, request, offer } = await scene();
+  const { marketplaceId, location } = space;
+  await offer();
+  await sendOffer(owner, request, await world.space(owner, { marketplaceId, location }));
+  for (const days of [5, 6]) {
+    const { id } = await world.book(driver, space, stayInDays(days));
+    await owner.post(`/api/bookings/${id}/cancel`);
+  }
+  await openLive(driver, 'Bookings');
+  await press('2 offers for you');
+  expect(await screen.findAllByText(/^Offer: 66\skr$/)).toHaveLength(2);
+  await press('News about 2 bookings');
+  expect(await screen.findAllByText('Booking cancelled')).toHaveLength(2);
+  await press('Mark all as seen');
+  await screen.findByRole('tab', { name: 'Bookings, 2 new' });
+});
+
+test('an admin is notified of an applicant, and the notification opens the list', async () => {
+  const [admin, applicant] = [await world.user(), await world.user('Rolf Ruud')];
+  const { id } = await world.marketplace(admin, { visibility: 'private' });
+  await openLive(admin, 'Messages');
+  await applicant.post(`/api/marketplaces/${id}/join`);
+  await screen.findByRole('tab', { name: 'Profile, 1 new' });
+  await tapNextNotification('Someone asks to join your marketplace');
+  expect(await screen.findByText('Rolf Ruud')).toBeOnTheScreen();
 });

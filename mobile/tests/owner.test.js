@@ -55,3 +55,17 @@ test('a day is blocked from the calendar', async () => {
   const { blockedDates } = await owner.get(`/api/spaces/${spaceId}`);
   expect(blockedDates).toEqual([expect.stringMatching(/-01$/)]);
 });
+
+test('My spaces shows an admin’s removal when the owner comes back to it', async () => {
+  const [admin, owner] = [await world.user(), await world.owner()];
+  const { id: marketplaceId } = await world.marketplace(admin);
+  const path = `/api/marketplaces/${marketplaceId}`;
+  await owner.post(`${path}/join`);
+  const space = await world.space(owner, { marketplaceId, windows: [] });
+  await openScreen(owner, 'MySpaces');
+  await press('Earnings');
+  await screen.findByText('No earnings this year');
+  await admin.delete(`${path}/listings/${space.id}`);
+  await press('Back');
+  expect(await screen.findByText(/has removed this listing/)).toBeOnTheScreen();
+});

@@ -3,8 +3,7 @@ import Avatar from '../ui/Avatar';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
-/** A person's avatar and name, with `children` on the right. */
-export default function PersonLine({ person, detail, children }) {
+export default function PersonLine({ person, detail }) {
   const name = usePersonName()(person);
   return (
     <Stack row>
@@ -13,7 +12,6 @@ export default function PersonLine({ person, detail, children }) {
         <Text variant="rowStrong">{name}</Text>
         <Text variant="caption">{detail}</Text>
       </Stack>
-      {children}
     </Stack>
   );
 }

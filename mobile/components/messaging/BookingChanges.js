@@ -1,37 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
 import { useBookingChangesQuery, useMarkBookingsSeenMutation } from '../../store/messagesApi';
 import Button from '../ui/Button';
-import Card from '../ui/Card';
 import Row from '../ui/Row';
-import Section from '../ui/Section';
 
-// The bookings themselves stand below, and must not be pushed off the screen.
-const SHOWN_CHANGES = 2;
-
-export default function BookingChanges() {
+/** The bookings that someone else has changed. Several are one row until it is pressed. */
+export default function BookingChanges({ count }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const changes = useBookingChangesQuery().data?.items;
+  const [isOpen, setIsOpen] = useState(false);
+  const changes = useBookingChangesQuery().data?.items ?? [];
   const [markSeen] = useMarkBookingsSeenMutation();
   const markAll = useAction(() => markSeen().unwrap());
-  if (!changes?.length) return null;
+
+  if (changes.length === 0 || (count > 1 && !isOpen)) {
+    return (
+      <Row
+        last
+        icon="bell-outline"
+        label={t('messaging.changes.title', { count })}
+        onPress={() => setIsOpen(true)}
+      />
+    );
+  }
 
   return (
-    <Section title={t('messaging.changes.title')}>
-      <Card rows>
-        {changes.slice(0, SHOWN_CHANGES).map((change) => (
-          <Row
-            key={change.bookingId}
-            icon="bell-outline"
-            label={t(`messaging.changes.${change.status}`)}
-            detail={`${change.spaceTitle}\n${format.stay(change)}`}
-            onPress={() => navigation.navigate('BookingDetail', { bookingId: change.bookingId })}
-          />
-        ))}
+    <>
+      {changes.map(({ bookingId, status, spaceTitle, ...stay }) => (
+        <Row
+          key={bookingId}
+          last={!isOpen}
+          icon="bell-outline"
+          label={t(`messaging.changes.${status}`)}
+          detail={isOpen ? `${spaceTitle}\n${format.stay(stay)}` : spaceTitle}
+          onPress={() => navigation.navigate('BookingDetail', { bookingId })}
+        />
+      ))}
+      {isOpen && (
         <Button
           writes
           compact
@@ -40,7 +49,7 @@ export default function BookingChanges() {
           busy={markAll.busy}
           onPress={markAll.run}
         />
-      </Card>
-    </Section>
+      )}
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useSocketEvent } from '../../hooks/useSocketEvent';
 import { useMeQuery } from '../../store/accountApi';
 import { api } from '../../store/api';
+import { MEMBERSHIP_TAGS } from '../../store/marketplacesApi';
 import {
   messageTags,
   saveConversation,
@@ -33,7 +34,7 @@ export function useLiveUpdates() {
   useConversationsInfiniteQuery(undefined, { selectFromResult: () => ({}) });
 
   // Events are not replayed: whatever happened while the socket was down must be fetched.
-  useSocketEvent('connect', () => refetch([...OFFER_TAGS, 'Badge']));
+  useSocketEvent('connect', () => refetch([...OFFER_TAGS, 'Badge', 'Marketplace']));
   useSocketEvent('offer:status', () => refetch(OFFER_TAGS));
 
   useSocketEvent('offer:new', ({ offerId }) => {
@@ -46,6 +47,18 @@ export function useLiveUpdates() {
     refetch(['Conversation']);
     if (actorId === userId) return;
     notify('booking', bookingId, t(`messaging.changes.${status}`), t('messaging.push.bookingHelp'));
+  });
+
+  useSocketEvent('membership:status', ({ marketplaceId, status, was, actorId, ...member }) => {
+    const isMine = member.userId === userId;
+    refetch(isMine ? MEMBERSHIP_TAGS : ['Marketplace']);
+    if (actorId === userId || status === was || (!isMine && status !== 'pending')) return;
+    notify(
+      isMine ? 'membership' : 'applicant',
+      marketplaceId,
+      t(`messaging.push.membership.${status}`),
+      t('messaging.push.membershipHelp'),
+    );
   });
 
   useSocketEvent('message:new', ({ message: { conversationId, senderId, text } }) => {

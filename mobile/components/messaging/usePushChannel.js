@@ -11,6 +11,8 @@ const DESTINATIONS = {
   offer: (offerId) => ['OfferDetail', { offerId }],
   booking: (bookingId) => ['BookingDetail', { bookingId }],
   message: (conversationId) => ['Conversation', { conversationId }],
+  membership: (marketplaceId) => ['MarketplaceDetail', { marketplaceId }],
+  applicant: (marketplaceId) => ['AdminList', { marketplaceId, section: 'pending' }],
 };
 
 /**

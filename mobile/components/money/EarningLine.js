@@ -5,6 +5,7 @@ import Card from '../ui/Card';
 import Stack from '../ui/Stack';
 import StatusPill from '../ui/StatusPill';
 import Text from '../ui/Text';
+import PriceHeading from './PriceHeading';
 import { EARNING_STATES } from './earningStates';
 
 export default function EarningLine({ line, onPress }) {
@@ -23,18 +24,11 @@ export default function EarningLine({ line, onPress }) {
     <Card onPress={onPress}>
       <Stack gap="sm">
         <Stack gap={0}>
-          <Stack row spread>
-            <Text variant="rowStrong" style={styles.wrapping}>
-              {line.spaceTitle}
-            </Text>
-            <Text
-              variant="figure"
-              color={state === 'refunded' ? 'secondary' : undefined}
-              style={styles.amount}
-            >
-              {format.money(line.amountOre)}
-            </Text>
-          </Stack>
+          <PriceHeading
+            title={line.spaceTitle}
+            ore={line.amountOre}
+            color={state === 'refunded' ? 'secondary' : undefined}
+          />
           <Text variant="caption">{format.stay(line)}</Text>
         </Stack>
         <Stack row wrap gap="sm">
@@ -51,4 +45,4 @@ export default function EarningLine({ line, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ wrapping: { flexShrink: 1 }, amount: { flexShrink: 0 } });
+const styles = StyleSheet.create({ wrapping: { flexShrink: 1 } });

@@ -40,7 +40,7 @@ export default function EarningsSummary({ earnings, month, onMonthChange }) {
                 period: month ? format.month(month) : earnings.year,
               })}
             </Text>
-            <Text variant="figure" center style={styles.total}>
+            <Text variant="figure" center maxFontSizeMultiplier={1.2} style={styles.total}>
               {format.money(amounts.earnedOre)}
             </Text>
           </Stack>
@@ -49,7 +49,7 @@ export default function EarningsSummary({ earnings, month, onMonthChange }) {
         <EarningsChart months={earnings.months} selected={month} onSelect={onMonthChange} />
         <Stack gap="sm" style={styles.legend}>
           {Object.entries(EARNING_STATES).map(([state, { fill }]) => (
-            <Stack key={state} row gap="sm">
+            <Stack key={state} row wrap gap="sm">
               <View style={[styles.swatch, fill ? { backgroundColor: fill } : styles.hollow]} />
               <Text style={styles.name}>{t(`money.earnings.states.${state}`)}</Text>
               <Text variant="bodyStrong">{format.money(amounts[`${state}Ore`])}</Text>
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   legend: { padding: spacing.field, borderRadius: radii.card, backgroundColor: colors.panel },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   hollow: { borderWidth: 1, borderColor: colors.outline },
-  name: { flex: 1 },
+  name: { flexGrow: 1 },
 });

@@ -29,7 +29,7 @@ export default function ClashModal({ clashes, onAnswer }) {
         title={count ? t('owner.clash.saveAndCancel', { count }) : t('owner.clash.saveAndKeep')}
         onPress={() => onAnswer(toCancel)}
       />
-      <Button variant="plain" title={t('common.cancel')} onPress={handleClose} />
+      <Button variant="plain" title={t('owner.clash.drop')} onPress={handleClose} />
     </>
   );
 

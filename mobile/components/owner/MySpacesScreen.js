@@ -3,6 +3,7 @@ import { useRemembered } from '../../hooks/useRemembered';
 import { itemsOf } from '../../store/api';
 import { useBookingsInfiniteQuery } from '../../store/bookingsApi';
 import { useMySpacesInfiniteQuery } from '../../store/mySpacesApi';
+import { useRefetchOnReturn } from '../messaging/useRefetchOnReturn';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import EmptyState from '../ui/EmptyState';
@@ -20,6 +21,7 @@ export default function MySpacesScreen({ navigation }) {
   const { t } = useTranslation();
   const spaces = useMySpacesInfiniteQuery();
   const pending = useBookingsInfiniteQuery({ role: 'owner', status: 'pending' });
+  useRefetchOnReturn(spaces);
   const [draft] = useRemembered(draftKey());
   const hasSpaces = itemsOf(spaces.data)?.length > 0;
   const handleAdd = () => navigation.navigate('SpaceForm');

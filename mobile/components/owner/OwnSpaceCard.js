@@ -43,7 +43,9 @@ export default function OwnSpaceCard({ space }) {
       >
         <SpacePhoto thumb path={space.photos[0]} style={styles.photo} />
         <Stack grow gap={0}>
-          <Text variant="subheader">{title}</Text>
+          <Text variant="subheader" maxFontSizeMultiplier={1.5}>
+            {title}
+          </Text>
           <Text variant="caption">{space.address}</Text>
           <Text variant="caption">{space.marketplaceName}</Text>
         </Stack>

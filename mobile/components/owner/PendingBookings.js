@@ -5,12 +5,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { itemsOf } from '../../store/api';
 import AnswerButtons from '../bookings/AnswerButtons';
+import PriceHeading from '../money/PriceHeading';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import Section from '../ui/Section';
-import Stack from '../ui/Stack';
 import StatusPill from '../ui/StatusPill';
-import Text from '../ui/Text';
 import VisitRow from './VisitRow';
 
 /** The bookings that wait for this owner's answer, the most urgent first. */
@@ -27,14 +26,7 @@ export default function PendingBookings({ query }) {
     <Section title={t('owner.pending.title')}>
       {bookings.map((booking) => (
         <Card key={booking.id}>
-          <Stack row>
-            <Stack grow>
-              <Text variant="subheader">{booking.space.title}</Text>
-            </Stack>
-            <Text variant="figure">
-              {booking.rentOre ? format.money(booking.rentOre) : t('common.free')}
-            </Text>
-          </Stack>
+          <PriceHeading title={booking.space.title} ore={booking.rentOre} />
           <VisitRow
             visit={{ ...booking, bookingId: booking.id }}
             pill={

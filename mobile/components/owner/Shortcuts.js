@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { itemsOf } from '../../store/api';
+import { useParkingRequestsInfiniteQuery } from '../../store/requestsApi';
 import { spacing } from '../../theme';
+import { useRefetchOnReturn } from '../messaging/useRefetchOnReturn';
+import Badge from '../ui/Badge';
 import Card from '../ui/Card';
 import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
@@ -13,9 +17,15 @@ const ICONS = {
   Payouts: 'bank-outline',
 };
 
+/** The badge on Requests counts those that this owner has no offer standing on. */
 export default function Shortcuts() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const query = useParkingRequestsInfiniteQuery('owner');
+  useRefetchOnReturn(query);
+  const requests = itemsOf(query.data) ?? [];
+  const counts = { OpenRequests: requests.filter(({ offerCount }) => offerCount === 0).length };
+
   return (
     <Stack row wrap gap="sm">
       {Object.entries(ICONS).map(([route, icon]) => (
@@ -24,6 +34,7 @@ export default function Shortcuts() {
           <Text variant="captionStrong" center>
             {t(`owner.shortcuts.${route}`)}
           </Text>
+          <Badge count={counts[route]} style={styles.badge} />
         </Card>
       ))}
     </Stack>
@@ -39,4 +50,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.field,
     paddingHorizontal: spacing.xs,
   },
+  badge: { position: 'absolute', top: spacing.sm, left: '56%' },
 });

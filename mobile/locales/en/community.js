@@ -22,7 +22,7 @@ export default {
       invitation: 'Join {{name}} on {{product}}: {{link}}',
       spaces: 'Spaces',
       noSpacesTitle: 'No spaces yet',
-      noSpacesMessage: 'Members add theirs under My spaces.',
+      noSpacesMessage: 'The spaces that members list show here.',
     },
     membership: {
       status: {
@@ -79,8 +79,6 @@ export default {
     profile: {
       edit: 'Edit profile',
       phone: 'Phone',
-      payments: 'Payment history',
-      payouts: 'Payouts',
       sections: {
         parking: 'Parking and money',
         neighbourhood: 'Neighbourhood',
@@ -169,7 +167,7 @@ export default {
       removeMessage: 'This cannot be undone. Existing bookings stand.',
     },
     reports: {
-      reported: 'Reported {{date}}',
+      reported: 'Was reported on {{date}}',
       space: 'Their listing',
       removedSpace: 'Their listing, now removed',
       message: 'Their message',
@@ -181,6 +179,8 @@ export default {
     claims: {
       driver: '{{name}}, driver',
       owner: '{{name}}, owner',
+      paid: 'The driver paid {{amount}}.',
+      noAnswer: 'Has not answered.',
       final: 'The decision is final.',
       refund: {
         title: 'Refund driver',

@@ -88,6 +88,7 @@ export default {
       refund: 'Cancel it and refund {{amount}}',
       saveAndKeep: 'Save without cancelling',
       saveAndCancel: 'Save and cancel {{count}}',
+      drop: 'Don’t save',
       reasons: {
         closed: 'Outside open hours',
         vehicle_too_long: 'Vehicle too long',
@@ -189,12 +190,13 @@ export default {
       apply: 'Ask to join before you list here',
       pending: 'Your request to join is waiting for an admin',
       none: 'No marketplace covers this spot yet. Start one for your street or building; your draft is kept.',
-      start: 'Go to marketplaces',
+      noneJoined:
+        'You can list here once you are a member, or start a marketplace of your own. Your draft is kept.',
     },
     about: {
       titleExample: 'Garage bay near the park',
-      noLimit: 'No limit',
-      limitHint: 'In centimetres or metres, such as 210 or 2.1 m.',
+      noLimit: 'None',
+      limitHint: 'In centimetres or metres, such as 210 or 2.1 m.',
       rulesExample: 'Reverse in. No trailers.',
       rulesHint: 'Drivers accept these before they book.',
       noteExample: 'Bay 14. Gate code 2580.',
@@ -224,7 +226,7 @@ export default {
       pickRange: 'Tap the first day, then the last.',
     },
     away: {
-      title: 'Time away',
+      title: 'Time away and extra hours',
       hint: 'Open around the clock, on top of the weekly hours.',
       add: 'I’m away',
       leaves: 'First day from',

@@ -22,7 +22,7 @@ export default {
       invitation: 'Bli med i {{name}} på {{product}}: {{link}}',
       spaces: 'Plasser',
       noSpacesTitle: 'Ingen plasser ennå',
-      noSpacesMessage: 'Medlemmer legger ut sine under Mine plasser.',
+      noSpacesMessage: 'Plassene som medlemmene legger ut, kommer hit.',
     },
     membership: {
       status: {
@@ -81,8 +81,6 @@ export default {
     profile: {
       edit: 'Rediger profil',
       phone: 'Telefon',
-      payments: 'Betalingshistorikk',
-      payouts: 'Utbetalinger',
       sections: {
         parking: 'Parkering og penger',
         neighbourhood: 'Nabolag',
@@ -171,7 +169,7 @@ export default {
       removeMessage: 'Dette kan ikke angres. Bestillinger som alt er gjort, gjelder fortsatt.',
     },
     reports: {
-      reported: 'Rapportert {{date}}',
+      reported: 'Ble rapportert {{date}}',
       space: 'Annonsen',
       removedSpace: 'Annonsen, som nå er fjernet',
       message: 'Meldingen',
@@ -183,6 +181,8 @@ export default {
     claims: {
       driver: '{{name}}, sjåfør',
       owner: '{{name}}, utleier',
+      paid: 'Sjåføren betalte {{amount}}.',
+      noAnswer: 'Har ikke svart.',
       final: 'Avgjørelsen er endelig.',
       refund: {
         title: 'Refunder',

@@ -90,6 +90,7 @@ export default {
       refund: 'Avbestill og refunder {{amount}}',
       saveAndKeep: 'Lagre uten å avbestille',
       saveAndCancel: 'Lagre og avbestill {{count}}',
+      drop: 'Ikke lagre',
       reasons: {
         closed: 'Utenfor åpen tid',
         vehicle_too_long: 'For langt kjøretøy',
@@ -191,12 +192,13 @@ export default {
       apply: 'Be om å bli med før du legger ut her',
       pending: 'Forespørselen din venter på en administrator',
       none: 'Ingen markedsplass dekker dette stedet ennå. Start en for gata eller borettslaget ditt. Utkastet blir tatt vare på.',
-      start: 'Gå til markedsplasser',
+      noneJoined:
+        'Du kan legge ut her når du er medlem, eller starte en egen markedsplass. Utkastet blir tatt vare på.',
     },
     about: {
       titleExample: 'Garasjeplass ved parken',
-      noLimit: 'Ingen grense',
-      limitHint: 'I centimeter eller meter, for eksempel 210 eller 2,1 m.',
+      noLimit: 'Ingen',
+      limitHint: 'I centimeter eller meter, for eksempel 210 eller 2,1 m.',
       rulesExample: 'Rygg inn. Ikke tilhenger.',
       rulesHint: 'Sjåførene godtar reglene før de bestiller.',
       noteExample: 'Plass 14. Portkode 2580.',
@@ -225,7 +227,7 @@ export default {
       pickRange: 'Trykk på første dag, så på siste.',
     },
     away: {
-      title: 'Fravær',
+      title: 'Fravær og ekstra tider',
       hint: 'Åpen døgnet rundt, i tillegg til de faste tidene.',
       add: 'Jeg er bortreist',
       leaves: 'Første dag fra',
@@ -239,7 +241,7 @@ export default {
       confirm: 'Sperr disse dagene',
     },
     price: {
-      hint: '0 er gratis. Ellers 3 til 1 000 kr per påbegynte time.',
+      hint: '0 er gratis. Ellers 3 til 1 000 kr per påbegynte time.',
       suggestions: 'Vanlige priser',
       driverPays: 'Sjåføren betaler',
       youGet: 'Du får',

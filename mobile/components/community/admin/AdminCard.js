@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import Badge from '../../ui/Badge';
 import Card from '../../ui/Card';
 import Row from '../../ui/Row';
-import StatusPill from '../../ui/StatusPill';
 import Touchable from '../../ui/Touchable';
 import MarketplaceSummary from '../marketplaces/MarketplaceSummary';
 import { useInvite } from '../marketplaces/useInvite';
@@ -29,11 +29,7 @@ export default function AdminCard({ marketplace }) {
             label={t(`community.admin.sections.${section}.title`)}
             onPress={() => open('AdminList', { section })}
           >
-            {marketplace[waiting] > 0 && (
-              <View>
-                <StatusPill tone="waiting" text={String(marketplace[waiting])} />
-              </View>
-            )}
+            <Badge count={marketplace[waiting]} />
           </Row>
         ))}
         <Row

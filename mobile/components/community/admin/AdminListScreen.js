@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAdminListInfiniteQuery } from '../../../store/adminApi';
 import { useMarketplaceQuery } from '../../../store/marketplacesApi';
+import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
 import ListScreen from '../../ui/ListScreen';
+import { useInvite } from '../marketplaces/useInvite';
 import { SECTIONS } from './sections';
 
 export default function AdminListScreen({ route }) {
@@ -12,6 +14,7 @@ export default function AdminListScreen({ route }) {
   const { icon, request, key, ItemCard } = SECTIONS[section];
   const { currentData: marketplace } = useMarketplaceQuery(marketplaceId);
   const query = useAdminListInfiniteQuery({ marketplaceId, ...request });
+  const invite = useInvite(marketplace);
   const isDismissed = query.error?.code === 'forbidden';
 
   return (
@@ -26,7 +29,15 @@ export default function AdminListScreen({ route }) {
           icon={icon}
           title={t('community.admin.nothingHere')}
           message={t(`community.admin.sections.${section}.empty`)}
-        />
+        >
+          {section === 'pending' && marketplace && (
+            <Button
+              icon="account-plus-outline"
+              title={t('community.marketplace.invite')}
+              onPress={invite}
+            />
+          )}
+        </EmptyState>
       }
     />
   );

@@ -1,6 +1,7 @@
 import { isAdmin } from '@naboplass/domain/membership';
 import { useTranslation } from 'react-i18next';
 import { useMarketplacesInfiniteQuery } from '../../../store/marketplacesApi';
+import { useRefetchOnReturn } from '../../messaging/useRefetchOnReturn';
 import Button from '../../ui/Button';
 import EmptyState from '../../ui/EmptyState';
 import ListScreen from '../../ui/ListScreen';
@@ -11,14 +12,10 @@ import AdminCard from './AdminCard';
 export default function AdminOverviewScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useMarketplacesInfiniteQuery({ scope: 'mine' });
+  useRefetchOnReturn(query);
   return (
     <ListScreen
       title={t('community.admin.title')}
-      action={{
-        icon: 'plus',
-        label: t('community.form.start'),
-        onPress: () => navigation.navigate('MarketplaceForm'),
-      }}
       query={query}
       renderItem={(marketplace) =>
         isAdmin(marketplace.membership) ? (
@@ -35,11 +32,20 @@ export default function AdminOverviewScreen({ navigation }) {
         />
       }
       footer={
-        <Button
-          title={t('community.admin.find')}
-          icon="magnify"
-          onPress={() => navigation.navigate('Marketplaces')}
-        />
+        <>
+          <Button
+            title={t('community.admin.find')}
+            icon="magnify"
+            onPress={() => navigation.navigate('Marketplaces')}
+          />
+          <Button
+            compact
+            variant="plain"
+            icon="plus"
+            title={t('community.form.start')}
+            onPress={() => navigation.navigate('MarketplaceForm')}
+          />
+        </>
       }
     />
   );

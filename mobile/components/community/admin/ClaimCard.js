@@ -26,14 +26,18 @@ export default function ClaimCard({ item: claim }) {
       <Stack gap={2}>
         <Text variant="subheader">{claim.spaceTitle}</Text>
         <Text variant="caption">{format.stay(claim)}</Text>
+        <Text variant="caption">{t('community.claims.paid', outcomes.refund)}</Text>
         <OsloTimeNote />
       </Stack>
       <Statement label={t('community.claims.driver', outcomes.refund)} text={claim.text} />
-      <Statement label={t('community.claims.owner', outcomes.pay_owner)} text={objection} />
+      <Statement
+        label={t('community.claims.owner', outcomes.pay_owner)}
+        text={objection ?? t('community.claims.noAnswer')}
+      />
       <Text variant="caption">
         {t(`community.claims.${fallback}.fallback`, { time: format.dayTime(claim.decideBy) })}
       </Text>
-      <Stack row>
+      <Stack row wrap>
         {Object.entries(outcomes).map(([decision, outcome]) => (
           <AskingButton
             key={decision}

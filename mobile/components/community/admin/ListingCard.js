@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import Card from '../../ui/Card';
 import Stack from '../../ui/Stack';
 import StatusPill from '../../ui/StatusPill';
@@ -19,12 +20,14 @@ export default function ListingCard({ item: space }) {
       {!space.isListed && (
         <StatusPill icon="eye-off-outline" text={t('community.listings.hidden')} />
       )}
-      <Stack row>
-        <Stack grow>
-          <Text color="secondary">{space.owner.displayName}</Text>
-        </Stack>
+      <Stack row wrap gap={0}>
+        <Text color="secondary" style={styles.owner}>
+          {space.owner.displayName}
+        </Text>
         <RemoveListingButton marketplaceId={space.marketplaceId} space={space} />
       </Stack>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ owner: { flexGrow: 1, maxWidth: '100%' } });

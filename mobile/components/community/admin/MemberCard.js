@@ -18,7 +18,7 @@ export default function MemberCard({ item: { marketplaceId, userId, user, role, 
   return (
     <Card>
       <PersonLine person={user} detail={[status, note].filter(Boolean).join(' · ')} />
-      <Stack row>
+      <Stack row wrap>
         {!isMe && (
           <AskingButton
             destructive

@@ -28,7 +28,7 @@ export default function PendingCard({ item: { marketplaceId, userId, user, note,
         detail={t('community.members.asked', { date: format.date(requestedAt) })}
       />
       {note ? <Text>{note}</Text> : null}
-      <Stack row>
+      <Stack row wrap>
         <AskingButton
           destructive
           title={t('community.members.reject')}

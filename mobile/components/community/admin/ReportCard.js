@@ -39,7 +39,7 @@ export default function ReportCard({ item: report }) {
       )}
       <Statement label={t('community.reports.message')} text={message?.text} />
       <Statement label={t('community.reports.text')} text={report.text} />
-      <Stack row>
+      <Stack row wrap>
         {space && !space.removed && (
           <RemoveListingButton marketplaceId={report.marketplaceId} space={space} />
         )}

@@ -4,6 +4,7 @@ import {
   useMarketplaceQuery,
   useMarketplaceSpacesInfiniteQuery,
 } from '../../../store/marketplacesApi';
+import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import EmptyState from '../../ui/EmptyState';
 import ListScreen from '../../ui/ListScreen';
@@ -62,7 +63,15 @@ export default function MarketplaceDetailScreen({ navigation, route }) {
           icon="parking"
           title={t('community.marketplace.noSpacesTitle')}
           message={t('community.marketplace.noSpacesMessage')}
-        />
+        >
+          {isMember(membership) && (
+            <Button
+              icon="plus"
+              title={t('owner.add')}
+              onPress={() => navigation.navigate('SpaceForm')}
+            />
+          )}
+        </EmptyState>
       }
     />
   );

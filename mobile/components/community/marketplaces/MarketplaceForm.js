@@ -21,18 +21,20 @@ import DiscardGuard from './DiscardGuard';
 
 const BLANK = {
   name: '',
-  areaCentre: null,
   radiusKm: 0.5,
   visibility: 'private',
   requiresApproval: true,
 };
 
-export default function MarketplaceForm({ marketplace }) {
+/** With `spaceAt`, the user is in the middle of listing a space there, and goes back to it after. */
+export default function MarketplaceForm({ marketplace, spaceAt }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const [saveMarketplace, { data: saved }] = useSaveMarketplaceMutation();
-  const form = useSchemaForm(marketplaceSchema, marketplace ?? BLANK, async (values) => {
+  const start = marketplace ?? { ...BLANK, areaCentre: spaceAt };
+  const shown = { ...start, radiusKm: format.decimal(start.radiusKm) };
+  const form = useSchemaForm(marketplaceSchema, shown, async (values) => {
     await saveMarketplace({ ...values, id: marketplace?.id }).unwrap();
     showDone(t('community.saved'));
   });
@@ -41,11 +43,13 @@ export default function MarketplaceForm({ marketplace }) {
 
   // Leaving waits for the render that lifts the guard, which would otherwise ask about saved changes.
   const isNew = !marketplace;
+  const isDetour = Boolean(spaceAt);
   useEffect(() => {
     if (!saved) return;
-    if (isNew) navigation.replace('MarketplaceDetail', { marketplaceId: saved.id });
+    if (isDetour) navigation.goBack();
+    else if (isNew) navigation.replace('MarketplaceDetail', { marketplaceId: saved.id });
     else navigation.popTo('AdminOverview');
-  }, [saved, isNew, navigation]);
+  }, [saved, isNew, isDetour, navigation]);
 
   function handleVisibilityChange(value) {
     set('visibility', value);
@@ -57,12 +61,15 @@ export default function MarketplaceForm({ marketplace }) {
       title={t(marketplace ? 'community.admin.settings' : 'community.form.title')}
       background="page"
       footer={
-        <Button
-          title={t(marketplace ? 'common.save' : 'community.form.create')}
-          writes
-          busy={form.busy}
-          onPress={form.submit}
-        />
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button
+            title={t(marketplace ? 'common.save' : 'community.form.create')}
+            writes
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <FormField
@@ -100,7 +107,6 @@ export default function MarketplaceForm({ marketplace }) {
           {t('community.form.fee', { percent: format.decimal(marketplace.platformFeePct) })}
         </Text>
       )}
-      <ErrorNotice error={form.submitError} />
       <DiscardGuard when={form.formState.isDirty && !saved} />
     </Screen>
   );

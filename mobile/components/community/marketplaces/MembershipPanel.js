@@ -60,7 +60,7 @@ export default function MembershipPanel({ marketplace }) {
         <Row
           icon="shield-account-outline"
           label={t('community.admin.entry')}
-          onPress={() => navigation.navigate('AdminOverview')}
+          onPress={() => navigation.navigate('AdminOverview', undefined, { pop: true })}
         />
       )}
       <Row

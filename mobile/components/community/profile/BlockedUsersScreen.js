@@ -22,17 +22,16 @@ export default function BlockedUsersScreen() {
       keyOf={(block) => block.blockedId}
       renderItem={({ user, createdAt }) => (
         <Card>
-          <PersonLine person={user} detail={format.date(createdAt)}>
-            <Button
-              title={t('community.blocked.unblock')}
-              label={t('community.blocked.unblockNamed', { name: user.displayName })}
-              variant="secondary"
-              compact
-              writes
-              disabled={unblock.busy}
-              onPress={() => unblock.run(user.id)}
-            />
-          </PersonLine>
+          <PersonLine person={user} detail={format.date(createdAt)} />
+          <Button
+            title={t('community.blocked.unblock')}
+            label={t('community.blocked.unblockNamed', { name: user.displayName })}
+            variant="secondary"
+            compact
+            writes
+            disabled={unblock.busy}
+            onPress={() => unblock.run(user.id)}
+          />
         </Card>
       )}
       empty={

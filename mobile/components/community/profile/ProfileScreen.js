@@ -3,14 +3,18 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMeQuery } from '../../../store/accountApi';
+import { spacing } from '../../../theme';
 import Avatar from '../../ui/Avatar';
+import Badge from '../../ui/Badge';
 import Card from '../../ui/Card';
+import Icon from '../../ui/Icon';
 import LanguageToggle from '../../ui/LanguageToggle';
 import Row from '../../ui/Row';
 import Screen from '../../ui/Screen';
 import Section from '../../ui/Section';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import { useAdminWork } from '../admin/useAdminWork';
 import AccountActions from './AccountActions';
 import EditProfileModal from './EditProfileModal';
 
@@ -18,8 +22,9 @@ import EditProfileModal from './EditProfileModal';
 const LINKS = {
   parking: [
     ['Vehicles', 'car-outline', 'vehicles.title'],
-    ['PaymentHistory', 'receipt-text-outline', 'community.profile.payments'],
-    ['Payouts', 'bank-outline', 'community.profile.payouts'],
+    ['PaymentHistory', 'receipt-text-outline', 'money.history.title'],
+    ['Earnings', 'chart-bar', 'money.earnings.title'],
+    ['Payouts', 'bank-outline', 'money.payouts.title'],
   ],
   neighbourhood: [
     ['Marketplaces', 'home-group', 'community.list.title'],
@@ -31,6 +36,7 @@ const LINKS = {
 export default function ProfileScreen({ navigation }) {
   const { t } = useTranslation();
   const { data: me, refetch } = useMeQuery();
+  const counts = { AdminOverview: useAdminWork() };
   const [isEditing, setIsEditing] = useState(false);
   const handleEdit = () => setIsEditing(true);
   // The profile is gone for a moment as the session ends.
@@ -65,9 +71,13 @@ export default function ProfileScreen({ navigation }) {
           value={formatPhone(me.phone)}
           onPress={handleEdit}
         />
-        <Row last icon="translate" label={t('common.language')}>
+        <Stack row wrap spread gap={0} style={styles.language}>
+          <Stack row>
+            <Icon name="translate" />
+            <Text variant="row">{t('common.language')}</Text>
+          </Stack>
           <LanguageToggle />
-        </Row>
+        </Stack>
       </Card>
       {Object.entries(LINKS).map(([section, links]) => (
         <Section key={section} title={t(`community.profile.sections.${section}`)}>
@@ -79,7 +89,9 @@ export default function ProfileScreen({ navigation }) {
                 label={t(text)}
                 last={i === links.length - 1}
                 onPress={() => navigation.navigate(route)}
-              />
+              >
+                <Badge count={counts[route]} />
+              </Row>
             ))}
           </Card>
         </Section>
@@ -90,4 +102,7 @@ export default function ProfileScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ hero: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center' },
+  language: { paddingVertical: spacing.sm },
+});

@@ -25,7 +25,7 @@ export default function ConversationCard({ conversation }) {
   const { id, other, spaceTitle, start, lastMessage, unreadCount, createdAt } = conversation;
   const name = usePersonName()(other);
   const at = lastMessage?.createdAt ?? createdAt;
-  const subject = [spaceTitle, start && format.day(start)].filter(Boolean).join(' · ');
+  const subject = [start && format.day(start), spaceTitle].filter(Boolean).join(' · ');
   const preview = previewOf(conversation, t);
 
   return (
@@ -35,11 +35,9 @@ export default function ConversationCard({ conversation }) {
         <Stack grow gap={2}>
           <Stack row gap="sm">
             <Stack grow>
-              <Text variant="rowStrong" {...ONE_LINE}>
-                {name}
-              </Text>
+              <Text variant="rowStrong">{name}</Text>
             </Stack>
-            <Text variant="small">
+            <Text variant="small" maxFontSizeMultiplier={1.2}>
               {osloDate(at) === osloDate(now()) ? format.time(at) : format.day(at)}
             </Text>
           </Stack>

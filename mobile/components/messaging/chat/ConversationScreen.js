@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useChrome } from '../../../hooks/useChrome';
 import { usePersonName } from '../../../hooks/usePersonName';
 import { useSocketEvent } from '../../../hooks/useSocketEvent';
@@ -10,6 +10,7 @@ import { socket } from '../../../utils/socket';
 import BlockModal from '../../community/BlockModal';
 import ReportModal from '../../community/ReportModal';
 import Notice from '../../ui/Notice';
+import Pinned from '../../ui/Pinned';
 import QueryStatus from '../../ui/QueryStatus';
 import Row from '../../ui/Row';
 import Screen from '../../ui/Screen';
@@ -75,7 +76,7 @@ export default function ConversationScreen({ route, navigation }) {
       action={other.deleted ? undefined : menu}
       footer={footer}
     >
-      <View style={[styles.strip, { paddingTop: top + spacing.xs }]}>
+      <Pinned style={[styles.strip, { paddingTop: top + spacing.xs }]}>
         {mode === 'menu' && (
           <>
             <Row
@@ -99,7 +100,7 @@ export default function ConversationScreen({ route, navigation }) {
         )}
         {mode === 'flagging' && <Notice text={t('messaging.chat.chooseMessage')} />}
         {!mode && <ConversationSubject conversation={conversation} />}
-      </View>
+      </Pinned>
       <MessageList
         conversation={conversation}
         onReport={mode === 'flagging' ? reportMessage : undefined}

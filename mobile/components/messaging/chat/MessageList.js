@@ -1,7 +1,7 @@
 import { osloDate } from '@naboplass/domain/time';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { itemsOf } from '../../../store/api';
 import {
   useMarkConversationReadMutation,
@@ -22,7 +22,7 @@ function useMarkRead(id, seq) {
 }
 
 /** The stored messages, newest at the bottom. With `onReport`, the other party's get a flag. */
-export default function MessageList({ conversation: { id, other }, onReport }) {
+export default function MessageList({ conversation: { id, other, role }, onReport }) {
   const { t } = useTranslation();
   const query = useMessagesInfiniteQuery(id);
   const messages = itemsOf(query.currentData);
@@ -31,11 +31,13 @@ export default function MessageList({ conversation: { id, other }, onReport }) {
   if (!messages) return <QueryStatus query={query} />;
   if (messages.length === 0) {
     return (
-      <EmptyState
-        icon="message-text-outline"
-        title={t('messaging.chat.noMessages')}
-        message={t('messaging.chat.noMessagesHelp')}
-      />
+      <ScrollView tabIndex={0} contentContainerStyle={styles.empty}>
+        <EmptyState
+          icon="message-text-outline"
+          title={t('messaging.chat.noMessages')}
+          message={t(`messaging.chat.noMessagesHelp.${role}`)}
+        />
+      </ScrollView>
     );
   }
 
@@ -67,4 +69,7 @@ export default function MessageList({ conversation: { id, other }, onReport }) {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, padding: spacing.field } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: spacing.field },
+  empty: { flexGrow: 1 },
+});

@@ -52,7 +52,7 @@ export default function AnswerRequestScreen({ route }) {
         query={spacesQuery}
         onRefresh={requestQuery.refetch}
         keyOf={(candidate) => candidate.spaceId}
-        renderItem={(candidate) => <CandidateCard requestId={requestId} candidate={candidate} />}
+        renderItem={(candidate) => <CandidateCard request={request} candidate={candidate} />}
         top={
           <>
             <RequestCard request={request} />

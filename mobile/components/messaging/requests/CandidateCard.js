@@ -4,24 +4,25 @@ import { useAction } from '../../../hooks/useAction';
 import { useFormat } from '../../../hooks/useFormat';
 import { useSendOfferMutation } from '../../../store/requestsApi';
 import { showDone } from '../../../utils/feedback';
+import PriceHeading from '../../money/PriceHeading';
 import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import Notice from '../../ui/Notice';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
 import EndOfferButton from './EndOfferButton';
-import PriceHeading from './PriceHeading';
+import OpenHoursButton from './OpenHoursButton';
 import StatusLabel from './StatusLabel';
 
 /** One of the owner's spaces, as it stands to a request: ready to offer, offered, or why not. */
-export default function CandidateCard({ requestId, candidate }) {
+export default function CandidateCard({ request, candidate }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const { spaceId, title, distanceM, amounts, obstacle, offer } = candidate;
   const [sendOffer] = useSendOfferMutation();
   const send = useAction(async () => {
-    await sendOffer({ requestId, spaceId }).unwrap();
+    await sendOffer({ requestId: request.id, spaceId }).unwrap();
     showDone(t('messaging.answer.sent'));
   });
   const canSend = !['sent', 'declined'].includes(offer?.status);
@@ -49,14 +50,7 @@ export default function CandidateCard({ requestId, candidate }) {
       {canSend && obstacle && (
         <Notice tone="waiting" text={t([`messaging.answer.${obstacle}`, `errors.${obstacle}`])} />
       )}
-      {canSend && obstacle === 'closed' && (
-        <Button
-          compact
-          variant="secondary"
-          title={t('messaging.answer.openHours')}
-          onPress={() => navigation.navigate('SpaceCalendar', { spaceId })}
-        />
-      )}
+      {canSend && obstacle === 'closed' && <OpenHoursButton spaceId={spaceId} stay={request} />}
       {canSend && !obstacle && (
         <Button
           writes

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
+import PriceHeading from '../../money/PriceHeading';
 import Card from '../../ui/Card';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
-import PriceHeading from './PriceHeading';
 import StatusLabel from './StatusLabel';
 
 export default function OfferCard({ offer }) {

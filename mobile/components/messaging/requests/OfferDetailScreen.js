@@ -62,8 +62,8 @@ export default function OfferDetailScreen({ route, navigation }) {
   return (
     <Screen title={title} footer={renderFooter()} onRefresh={query.refetch}>
       {obstacle && <Notice tone="error" text={errorText({ code: obstacle })} />}
-      <OfferFacts offer={offer} />
-      {isWaiting && space && <TermsCard terms={{ ...offer, instantBook: true }} />}
+      <OfferFacts offer={offer} isDriver={isDriver} />
+      {isWaiting && isDriver && space && <TermsCard terms={{ ...offer, instantBook: true }} />}
       {isWaiting && isDriver && <Notice text={t('messaging.offer.notHeld')} />}
     </Screen>
   );

@@ -12,7 +12,7 @@ import Text from '../../ui/Text';
 import StatusLabel from './StatusLabel';
 
 /** What is offered, by whom and at what price. */
-export default function OfferFacts({ offer }) {
+export default function OfferFacts({ offer, isDriver }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = usePersonName();
@@ -50,12 +50,21 @@ export default function OfferFacts({ offer }) {
         {plate && (
           <Row icon="car-outline" label={t('vehicles.vehicle')} value={formatPlate(plate)} />
         )}
-        <Row
-          last={!space}
-          icon="account-outline"
-          label={t('messaging.offer.owner')}
-          value={nameOf(owner)}
-        />
+        {isDriver ? (
+          <Row
+            last={!space}
+            icon="account-outline"
+            label={t('messaging.offer.owner')}
+            value={nameOf(owner)}
+          />
+        ) : (
+          <Row
+            last={!space}
+            icon="cash"
+            label={t('owner.price.youGet')}
+            value={format.money(offer.rentOre)}
+          />
+        )}
         {space && (
           <>
             <Row

@@ -1,5 +1,6 @@
 import { addMonths, boundsOf } from '@naboplass/domain/periods';
 import { exceptionsAhead, withDates, withoutDates } from '@naboplass/domain/schedule';
+import { calendarDate } from '@naboplass/domain/schemas/fields';
 import { osloDate, toIso } from '@naboplass/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,14 +26,15 @@ import DayCell from './DayCell';
 import Legend from './Legend';
 import { dayOf } from './days';
 
+const dateSchema = calendarDate().required();
 const UNKNOWN = { open: [], visits: [], blockedDates: [] };
 
 export default function SpaceCalendarScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { spaceId } = route.params;
+  const { spaceId, date: linked } = route.params;
   const now = useNow();
   const today = osloDate(now);
-  const [chosen, setChosen] = useState(null);
+  const [chosen, setChosen] = useState(() => (dateSchema.isValidSync(linked) ? linked : null));
   const date = chosen ?? today;
   const month = date.slice(0, 7);
   const [from, to] = boundsOf(month).map(toIso);
@@ -70,7 +72,7 @@ export default function SpaceCalendarScreen({ route, navigation }) {
   const editAction = !isLocked && {
     icon: 'pencil-outline',
     label: t('owner.card.edit', { title: space.title }),
-    onPress: () => navigation.navigate('SpaceForm', { spaceId }),
+    onPress: () => navigation.navigate('SpaceForm', { spaceId, step: 'hours' }),
   };
 
   return (

@@ -3,6 +3,7 @@ import FormField from '../../ui/FormField';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
 import Toggle from '../../ui/Toggle';
+import FieldRow from '../FieldRow';
 
 export default function AboutStep({ form, values }) {
   const { t } = useTranslation();
@@ -12,10 +13,10 @@ export default function AboutStep({ form, values }) {
     <>
       <FormField {...field('title')} placeholder={t('owner.about.titleExample')} />
       <Stack gap="sm">
-        <Stack row>
+        <FieldRow>
           <FormField {...field('maxLengthCm')} {...limit} />
           <FormField {...field('maxHeightCm')} {...limit} />
-        </Stack>
+        </FieldRow>
         <Text variant="caption">{t('owner.about.limitHint')}</Text>
       </Stack>
       <Toggle

@@ -31,13 +31,15 @@ export default function HoursStep({ form, values: { windows, openPeriods, blocke
 
   return (
     <>
-      <ChipGroup
-        label={t('owner.fields.windows')}
-        options={presets}
-        value={presetOf(windows)}
-        onChange={(name) => form.setValue('windows', WEEK_PRESETS[name])}
-      />
-      <Field hint={t('owner.hours.dayHint')} reason={errors.windows?.message}>
+      <Field reason={errors.windows?.message}>
+        <ChipGroup
+          label={t('owner.fields.windows')}
+          options={presets}
+          value={presetOf(windows)}
+          onChange={(name) => form.setValue('windows', WEEK_PRESETS[name])}
+        />
+      </Field>
+      <Field hint={t('owner.hours.dayHint')}>
         <WeekPicture windows={windows} onDayPress={setWeekday} />
       </Field>
       <OsloTimeNote />

@@ -1,3 +1,4 @@
+import { isMember } from '@naboplass/domain/membership';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +12,7 @@ import Row from '../../ui/Row';
 import Stack from '../../ui/Stack';
 import MarketplaceOption from './MarketplaceOption';
 
-const isMemberOf = ({ membership }) => membership?.status === 'approved';
+const isMemberOf = ({ membership }) => isMember(membership);
 
 export const joinsAtOnce = ({ visibility, requiresApproval, membership }) =>
   visibility === 'open' && !requiresApproval && !membership;
@@ -65,13 +66,16 @@ export default function MarketplaceChoice({ location, value, reason, suggests, o
             onPress={() => navigation.navigate('MarketplaceDetail', { marketplaceId: id })}
           />
         ))}
-      {all.length === 0 && (
-        <Notice tone="waiting" text={t('owner.place.none')}>
+      {usable.length === 0 && (
+        <Notice
+          tone="waiting"
+          text={t(all.length === 0 ? 'owner.place.none' : 'owner.place.noneJoined')}
+        >
           <Button
             compact
             variant="secondary"
-            title={t('owner.place.start')}
-            onPress={() => navigation.navigate('Marketplaces')}
+            title={t('community.form.start')}
+            onPress={() => navigation.navigate('MarketplaceForm', location)}
           />
         </Notice>
       )}

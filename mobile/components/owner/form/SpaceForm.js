@@ -26,12 +26,12 @@ function faultsOf({ code, fields }) {
   return FIELD_OF_REFUSAL[code] ? { [FIELD_OF_REFUSAL[code]]: code } : (fields ?? {});
 }
 
-export default function SpaceForm({ draftKey, title, spaceId, fresh, onStale }) {
+export default function SpaceForm({ draftKey, title, spaceId, firstStep, fresh, onStale }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef(null);
   const isNew = !spaceId;
-  const draft = useDraftForm(draftKey, fresh, isNew);
+  const draft = useDraftForm(draftKey, fresh, { isNew, firstStep });
   const { form, values, step, goTo } = draft;
   const chosen = useMarketplaceQuery(values.marketplaceId ?? skipToken);
   const marketplace = values.marketplaceId ? chosen.currentData : undefined;
@@ -76,7 +76,10 @@ export default function SpaceForm({ draftKey, title, spaceId, fresh, onStale }) 
   async function handleStepChange(target) {
     const passed = STEPS.slice(STEPS.indexOf(step), STEPS.indexOf(target));
     for (const earlier of passed) {
-      if (!(await form.trigger(earlier.fields))) return goTo(earlier);
+      if (await form.trigger(earlier.fields, { shouldFocus: true })) continue;
+      // The marketplace is chosen below the map, out of sight on a small phone.
+      if (earlier.name === 'place' && values.location) scrollRef.current?.scrollToEnd();
+      return goTo(earlier);
     }
     goTo(target);
   }

@@ -7,11 +7,11 @@ import Screen from '../../ui/Screen';
 import SpaceForm from './SpaceForm';
 import { BLANK, draftKey, valuesOf } from './draft';
 
-/** Lists a new space, edits `spaceId`, or lists a copy of `copyOf`. */
+/** Lists a new space, edits `spaceId`, or lists a copy of `copyOf`. It opens on `step`. */
 export default function SpaceFormScreen({ route }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { spaceId, copyOf } = route.params ?? {};
+  const { spaceId, copyOf, step } = route.params ?? {};
   const sourceId = spaceId ?? copyOf;
   const query = useSpaceQuery(sourceId ?? skipToken);
   const source = query.currentData;
@@ -35,6 +35,7 @@ export default function SpaceFormScreen({ route }) {
       draftKey={key}
       title={title}
       spaceId={spaceId}
+      firstStep={step}
       fresh={{ base: { ...base, ...copyTitle }, version: source?.version }}
       onStale={query.refetch}
     />

@@ -29,13 +29,15 @@ export function draftKey({ spaceId, copyOf } = {}) {
   return copyOf ? `spaceCopy:${copyOf}` : `spaceDraft:${spaceId ?? 'new'}`;
 }
 
+const sizeText = (cm) => (cm ? `${cm} cm` : '');
+
 /** A saved space as the form holds it. */
 export const valuesOf = (space, format) => ({
   ...pick(space, Object.keys(BLANK)),
   ...exceptionsAhead(space, now()),
   windows: joinNights(space.windows),
-  maxLengthCm: String(space.maxLengthCm ?? ''),
-  maxHeightCm: String(space.maxHeightCm ?? ''),
+  maxLengthCm: sizeText(space.maxLengthCm),
+  maxHeightCm: sizeText(space.maxHeightCm),
   priceOrePerHour: format.money(space.priceOrePerHour).replace(/\skr$/, ''),
 });
 

@@ -10,10 +10,10 @@ import { STEPS } from './steps';
  * The form and its step, kept between launches for as long as it differs from where it started.
  * `fresh` is `{base, version}`, to start from when there is no draft.
  */
-export function useDraftForm(key, fresh, isNew) {
+export function useDraftForm(key, fresh, { isNew, firstStep }) {
   const [saved, setSaved] = useRemembered(key);
   const [origin, setOrigin] = useState(saved?.origin ?? fresh);
-  const [stepName, setStepName] = useState(saved?.stepName ?? STEPS[0].name);
+  const [stepName, setStepName] = useState(firstStep ?? saved?.stepName);
   const [isResumed, setIsResumed] = useState(Boolean(saved));
   const [isFinished, setIsFinished] = useState(false);
   const form = useForm({
@@ -52,7 +52,7 @@ export function useDraftForm(key, fresh, isNew) {
     isResumed,
     isFinished,
     restart,
-    step: STEPS.find(({ name }) => name === stepName),
+    step: STEPS.find(({ name }) => name === stepName) ?? STEPS[0],
     goTo(step) {
       setStepName(step.name);
       setIsResumed(false);

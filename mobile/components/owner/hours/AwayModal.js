@@ -8,8 +8,8 @@ import Button from '../../ui/Button';
 import Dialog from '../../ui/Dialog';
 import Field from '../../ui/Field';
 import OsloTimeNote from '../../ui/OsloTimeNote';
-import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import FieldRow from '../FieldRow';
 import DateRangePicker from './DateRangePicker';
 import { datesText } from './datesText';
 
@@ -49,7 +49,7 @@ export default function AwayModal({ onSave, onClose }) {
       <Text color="secondary">{run ? datesText(format, run) : t('owner.hours.pickRange')}</Text>
       <DateRangePicker value={run} onChange={setRun} />
       <Field reason={fault}>
-        <Stack row>
+        <FieldRow>
           <Field grow label={t('owner.away.leaves')}>
             <TimeInput label={t('owner.away.leaves')} value={leaves} onChange={setLeaves} />
           </Field>
@@ -61,7 +61,7 @@ export default function AwayModal({ onSave, onClose }) {
               onChange={setReturns}
             />
           </Field>
-        </Stack>
+        </FieldRow>
       </Field>
       <OsloTimeNote />
     </Dialog>

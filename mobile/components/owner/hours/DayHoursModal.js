@@ -12,6 +12,7 @@ import Field from '../../ui/Field';
 import IconButton from '../../ui/IconButton';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
+import FieldRow from '../FieldRow';
 
 const MAX_A_DAY = 6;
 const ALL_DAY = { startMinute: 0, endMinute: MINUTES_PER_DAY };
@@ -56,7 +57,7 @@ export default function DayHoursModal({ windows, weekday, onSave, onClose }) {
           reason={isEmpty(part) && 'empty_window'}
           hint={part.endMinute < part.startMinute && t('owner.hours.endsNextDay')}
         >
-          <Stack row gap="xs" style={{ alignItems: 'flex-end' }}>
+          <FieldRow gap="xs">
             <Field grow label={t('common.from')}>
               <TimeInput
                 label={t('owner.hours.opens', { number: index + 1 })}
@@ -78,7 +79,7 @@ export default function DayHoursModal({ windows, weekday, onSave, onClose }) {
               label={t('owner.hours.remove', { number: index + 1 })}
               onPress={() => setHours(hours.filter((other) => other !== part))}
             />
-          </Stack>
+          </FieldRow>
         </Field>
       ))}
       <Stack row wrap gap="sm">

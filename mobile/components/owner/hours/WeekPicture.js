@@ -60,6 +60,12 @@ const styles = StyleSheet.create({
   panel: { padding: spacing.field, borderRadius: radii.card, backgroundColor: colors.panel },
   axis: { marginLeft: NAME_WIDTH + spacing.sm },
   besideIcons: { marginRight: ICON_SIZE + spacing.sm },
-  day: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  day: {
+    minHeight: sizes.touch,
+    paddingVertical: spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   name: { width: NAME_WIDTH, textTransform: 'capitalize' },
 });
