@@ -21,6 +21,9 @@ testInBothLanguages('a vehicle is added, edited and removed', async ({ world, op
   await press(page, t('common.save'));
   await expectText(page, t('reasons.not_a_size'));
   await inspect(page, 'vehicle-form');
+  await press(page, t('common.close'));
+  await inspect(page, 'vehicle-discard');
+  await press(page, t('common.keepEditing'));
   await page.getByLabel(t('vehicles.height')).fill('160');
   await press(page, t('common.save'));
   await expectText(page, t('vehicles.size', { lengthCm: 450, heightCm: 160 }));
@@ -31,10 +34,12 @@ testInBothLanguages('a vehicle is added, edited and removed', async ({ world, op
   await press(page, t('common.save'));
   await expectText(page, t('vehicles.size', { lengthCm: 530, heightCm: 200 }));
 
+  await press(page, t('vehicles.editNamed', { plate: 'EL 12345' }));
+  await press(page, t('vehicles.isEv'), 'switch');
+  await press(page, t('common.close'));
+  await press(page, t('common.discard'));
+
   await press(page, t('vehicles.removeNamed', { plate: 'EL 12345' }));
   await press(page, t('common.remove'));
   await expectText(page, t('vehicles.emptyTitle'));
-  await press(page, t('common.back'));
-  await press(page, t('common.tabs.Bookings'), 'tab');
-  await inspect(page, 'tabs');
 });

@@ -31,6 +31,11 @@ testInBothLanguages(
     await page.getByLabel(t('common.timeOf', { label: t('common.until') })).selectOption('16:15');
     await press(page, t('common.useTimes'));
     await expectRow(page, t('common.total'), kroner(110));
+
+    await page.getByRole('button', { name: new RegExp(`^${t('common.until')} `) }).click();
+    await press(page, t('common.hours', { hours: 8 }), 'radio');
+    await press(page, t('common.useTimes'));
+    await expectRow(page, t('common.total'), kroner(176));
   },
 );
 
@@ -185,10 +190,10 @@ test('a changed price is shown again unticked, and a changed refund is asked aga
 });
 
 testInBothLanguages(
-  'a hold that runs out says so, and leads back to the summary',
+  'a hold that runs out says so, and leads back to what is left of the stay',
   async ({ world, open, t }) => {
     const { driver, space } = await scene(world);
-    const held = await world.checkout(driver, space, THREE_HOURS);
+    const held = await world.checkout(driver, space, stay('2027-02-01 12:05', '2027-02-01 14:05'));
     const page = await open(driver, `/checkouts/${held.id}`);
     await expectText(page, /^(15:00|14:5\d)$/);
     await world.setClock('2027-02-01 12:15');
@@ -196,6 +201,8 @@ testInBothLanguages(
     await inspect(page, 'checkout-ended');
     await press(page, t('bookings.checkout.startAgain'));
     await confirmAndPay(page, t);
+    await expectRow(page, t('common.from'), '12:20');
+    await expectRow(page, t('common.until'), '14:05');
   },
 );
 

@@ -6,8 +6,9 @@ import {
   presentPaymentSheet,
 } from '@stripe/stripe-react-native';
 import { createURL } from 'expo-linking';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { Linking } from 'react-native';
+import { useLatest } from '../hooks/useLatest';
 import { colors } from '../theme';
 import { reportError } from './crashReports';
 
@@ -37,10 +38,7 @@ function failed(error) {
 
 /** Stripe's own PaymentSheet, which draws itself. */
 export default function StripeSheet(props) {
-  const latest = useRef(props);
-  useEffect(() => {
-    latest.current = props;
-  });
+  const latest = useLatest(props);
 
   useEffect(() => {
     // 3-D Secure may pass through a browser or the bank's app, and comes back by a link.
@@ -50,7 +48,7 @@ export default function StripeSheet(props) {
       .catch(failed)
       .then((outcome) => latest.current.onClose(outcome));
     return () => links.remove();
-  }, []);
+  }, [latest]);
 
   return null;
 }

@@ -2,7 +2,7 @@ import { toInterval } from '@naboplass/domain/intervals';
 import { osloDay } from '@naboplass/domain/time';
 import { oslo, stay } from '../../testing/world';
 import { clashOf, stayOnDay } from '../components/explore/detail/freeDays';
-import { resolveWhen } from '../components/explore/stays';
+import { resolveWhen } from '../utils/stays';
 
 const at = (reading) => Date.parse(oslo(reading));
 const onFirst = (from, until) => stay(`2027-02-01 ${from}`, `2027-02-01 ${until}`);

@@ -13,6 +13,7 @@ import DemoNotice from '../ui/DemoNotice';
 import LanguageToggle from '../ui/LanguageToggle';
 import Logo from '../ui/Logo';
 import Notice from '../ui/Notice';
+import Pinned from '../ui/Pinned';
 import Text from '../ui/Text';
 import WelcomeBackdrop from './WelcomeBackdrop';
 
@@ -29,31 +30,33 @@ export default function WelcomeScreen() {
   );
 
   return (
-    <ScrollView contentContainerStyle={styles.page}>
-      <LinearGradient colors={[brandAlpha(0.22), brandAlpha(0.02)]} style={styles.sky}>
-        <View style={[styles.brand, { paddingTop: top + spacing.section }]}>
-          <Logo size={88} />
-          <Text variant="wordmarkLarge" heading aria-level={1}>
-            {PRODUCT_NAME}
-          </Text>
-          <Text variant="row" center>
-            {t('auth.promise')}
-          </Text>
-          <LanguageToggle />
-        </View>
-        <WelcomeBackdrop />
-      </LinearGradient>
-      <View style={[styles.actions, { paddingBottom: bottom + spacing.gutter }]}>
+    <View style={styles.page}>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.sky}>
+        <LinearGradient colors={[brandAlpha(0.22), brandAlpha(0.02)]} style={styles.sky}>
+          <View style={[styles.brand, { paddingTop: top + spacing.section }]}>
+            <Logo size={88} />
+            <Text variant="wordmarkLarge" heading aria-level={1} allowFontScaling={false}>
+              {PRODUCT_NAME}
+            </Text>
+            <Text variant="row" center>
+              {t('auth.promise')}
+            </Text>
+            <LanguageToggle />
+          </View>
+          <WelcomeBackdrop />
+        </LinearGradient>
+      </ScrollView>
+      <Pinned style={[styles.actions, { paddingBottom: bottom + spacing.gutter }]}>
         {enter.error && <Notice tone="error" text={t('errors.sign_in_failed')} />}
         <Button title={t('auth.signIn')} busy={enter.busy} onPress={enter.run} />
         <DemoNotice />
-      </View>
-    </ScrollView>
+      </Pinned>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
   sky: { flexGrow: 1 },
   brand: {
     flexGrow: 1,

@@ -7,7 +7,7 @@ import Icon from '../ui/Icon';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 import BookingStatus from './BookingStatus';
-import { otherParty } from './parties';
+import { otherParty, spaceOf } from './parties';
 import SpaceHeading from './SpaceHeading';
 
 export default function BookingCard({ booking }) {
@@ -21,7 +21,7 @@ export default function BookingCard({ booking }) {
   return (
     <Card onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}>
       <SpaceHeading
-        space={booking.space}
+        space={spaceOf(booking, t)}
         caption={t(`bookings.with.${booking.role}`, { name: nameOf(otherParty(booking)) })}
       />
       <Stack row gap="sm">

@@ -13,7 +13,7 @@ export default function ExploreScreen({ navigation }) {
 
   const action = {
     icon: 'home-group',
-    label: t('explore.myMarketplaces'),
+    title: t('explore.myMarketplaces'),
     onPress: () => navigation.navigate('AdminOverview'),
   };
   return (

@@ -6,9 +6,9 @@ import { useRemembered } from '../../hooks/useRemembered';
 import { canShowMap } from '../../platform/Map';
 import { colors, spacing } from '../../theme';
 import IconButton from '../ui/IconButton';
+import RaisedButton from '../ui/RaisedButton';
 import ExploreMap from './map/ExploreMap';
 import MapBoundary from './map/MapBoundary';
-import MapButton from './map/MapButton';
 import { useCamera } from './map/useCamera';
 import ListNotes from './results/ListNotes';
 import ResultsList from './results/ResultsList';
@@ -88,7 +88,7 @@ export default function Explorer({ navigation, isFocused }) {
   );
   const mapButtons = (
     <View style={styles.mapButtons}>
-      <MapButton
+      <RaisedButton
         icon="bullhorn-outline"
         title={t('explore.requestParking')}
         onPress={handleRequest}
@@ -123,7 +123,7 @@ export default function Explorer({ navigation, isFocused }) {
         </View>
         {hasMap && aim.isPanned && aim.view && stop !== 'full' && (
           <View style={styles.searchHere}>
-            <MapButton
+            <RaisedButton
               icon="refresh"
               title={t('explore.map.searchHere')}
               onPress={() => search.setOrigin(areaOf(aim.view))}

@@ -9,7 +9,7 @@ import Text from '../ui/Text';
 import SpaceTraits from './SpaceTraits';
 import { useHourlyPrice } from './useHourlyPrice';
 
-const TRUNCATED = { numberOfLines: 1, dataSet: { mayTruncate: '' } };
+const truncatedAt = (numberOfLines) => ({ numberOfLines, dataSet: { mayTruncate: '' } });
 
 /** A space in a list. A search result also shows its distance, and its total for the stay. */
 export default function SpaceCard({ space, selected, children, ...card }) {
@@ -23,10 +23,10 @@ export default function SpaceCard({ space, selected, children, ...card }) {
       <SpacePhoto thumb path={space.photos?.[0]} style={styles.photo} />
       <Stack grow spread gap={2}>
         <Stack gap={1}>
-          <Text variant="bodyStrong" {...TRUNCATED}>
+          <Text variant="bodyStrong" {...truncatedAt(2)}>
             {space.title}
           </Text>
-          <Text variant="caption" {...TRUNCATED}>
+          <Text variant="caption" {...truncatedAt(1)}>
             {distance && <Text variant="captionStrong">{`${distance} · `}</Text>}
             {space.address}
           </Text>

@@ -1,16 +1,37 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
+import Button from './Button';
 import IconButton from './IconButton';
 import Pinned from './Pinned';
 import Text from './Text';
 
-/** A modal card, shown while it is mounted. A tap beside it does not close it, so no typing is lost. */
-export default function Dialog({ title, onClose, footer, children }) {
+/**
+ * A modal card, shown while it is mounted. So that no typing is lost, a tap beside it does not close
+ * it, and while it `isDirty` it asks first.
+ */
+export default function Dialog({ title, isDirty, onClose, footer, children }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const [isAsking, setIsAsking] = useState(false);
+  const handleClose = () => (isDirty ? setIsAsking(true) : onClose());
+
+  const question = (
+    <>
+      <Text role="alert" variant="bodyStrong" center>
+        {t('common.discardQuestion')}
+      </Text>
+      <Button variant="destructive" title={t('common.discard')} onPress={onClose} />
+      <Button
+        variant="secondary"
+        title={t('common.keepEditing')}
+        onPress={() => setIsAsking(false)}
+      />
+    </>
+  );
   return (
     <Modal
       transparent
@@ -18,7 +39,7 @@ export default function Dialog({ title, onClose, footer, children }) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View
@@ -36,7 +57,7 @@ export default function Dialog({ title, onClose, footer, children }) {
               variant="grey"
               color="secondary"
               label={t('common.close')}
-              onPress={onClose}
+              onPress={handleClose}
             />
           </Pinned>
           <ScrollView
@@ -46,7 +67,7 @@ export default function Dialog({ title, onClose, footer, children }) {
           >
             {children}
           </ScrollView>
-          {footer ? <Pinned style={styles.footer}>{footer}</Pinned> : null}
+          {footer ? <Pinned style={styles.footer}>{isAsking ? question : footer}</Pinned> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>

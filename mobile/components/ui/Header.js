@@ -10,14 +10,19 @@ import Frosted from './Frosted';
 import IconButton from './IconButton';
 import Logo from './Logo';
 import Pinned from './Pinned';
+import RaisedButton from './RaisedButton';
 import Text from './Text';
 
-/** The logo and wordmark, or with a `title` a way back. `action` is `{icon, label, onPress}`. */
+/**
+ * The logo and wordmark, or with a `title` a way back. `action` is `{icon, label, onPress}`, or has a
+ * `title` to show in place of the unseen `label`.
+ */
 export default function Header({ title, action, onBack }) {
   const { t } = useTranslation();
   const navigation = useContext(NavigationContext);
   const { top } = useChrome();
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Tabs'));
+  const Action = action?.title ? RaisedButton : IconButton;
 
   return (
     <View style={[styles.header, { height: top }]}>
@@ -36,11 +41,12 @@ export default function Header({ title, action, onBack }) {
           variant={title === undefined ? 'wordmark' : 'title'}
           color="wordmark"
           numberOfLines={1}
-          style={styles.title}
+          allowFontScaling={title !== undefined}
+          style={title === undefined ? styles.wordmark : styles.title}
         >
           {title ?? PRODUCT_NAME}
         </Text>
-        {action && <IconButton {...action} />}
+        {action && <Action {...action} />}
       </Pinned>
     </View>
   );
@@ -62,6 +68,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
   },
-  branded: { paddingLeft: spacing.gutter, gap: spacing.field },
+  branded: { paddingLeft: spacing.card, gap: spacing.sm },
+  wordmark: { flexGrow: 1, flexShrink: 0 },
   title: { flex: 1 },
 });

@@ -1,15 +1,18 @@
 import { toIsoInterval } from '@naboplass/domain/intervals';
 import { billedHours } from '@naboplass/domain/price';
 import { BOOKING_HORIZON, stayFaults } from '@naboplass/domain/stay';
-import { osloClock, osloDate, osloInstant } from '@naboplass/domain/time';
+import { HOUR, osloClock, osloDate, osloInstant } from '@naboplass/domain/time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
 import Button from './Button';
+import ChipGroup from './ChipGroup';
 import DateTimeField from './DateTimeField';
 import Dialog from './Dialog';
 import OsloTimeNote from './OsloTimeNote';
 import Text from './Text';
+
+const USUAL_HOURS = [1, 2, 4, 8, 24];
 
 const instantOf = ({ date, minute }) => osloInstant(date, minute);
 
@@ -63,6 +66,15 @@ export default function StayModal({ stay, onSave, onClose }) {
         {...dates}
         reason={faults?.end}
         onChange={setUntil}
+      />
+      <ChipGroup
+        label={t('common.length')}
+        options={USUAL_HOURS.map((hours) => ({
+          value: hours * HOUR,
+          label: t('common.hours', { hours }),
+        }))}
+        value={times.end - times.start}
+        onChange={(length) => times.start && setUntil(osloClock(times.start + length))}
       />
       {!faults && (
         <Text variant="caption">{t('common.billedHours', { count: billedHours(times) })}</Text>

@@ -34,12 +34,13 @@ export default function VehicleModal({ vehicle, onSaved, onClose }) {
 
   function handleKindChange(name) {
     for (const [field, cm] of Object.entries(VEHICLE_PRESETS[name]))
-      form.setValue(field, cm, { shouldValidate: true });
+      form.setValue(field, cm, { shouldValidate: true, shouldDirty: true });
   }
 
   return (
     <Dialog
       title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={<Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />}
     >
@@ -78,7 +79,7 @@ export default function VehicleModal({ vehicle, onSaved, onClose }) {
       <Toggle
         label={t('vehicles.isEv')}
         value={isEv}
-        onChange={(value) => form.setValue('isEv', value)}
+        onChange={(value) => form.setValue('isEv', value, { shouldDirty: true })}
       />
       <ErrorNotice error={form.submitError} />
     </Dialog>

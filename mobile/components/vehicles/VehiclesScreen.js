@@ -1,7 +1,9 @@
 import { formatPlate } from '@naboplass/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useRemoveVehicleMutation, useVehiclesQuery } from '../../store/accountApi';
+import { spacing } from '../../theme';
 import Button from '../ui/Button';
 import Card from '../ui/Card';
 import ConfirmModal from '../ui/ConfirmModal';
@@ -41,8 +43,8 @@ export default function VehiclesScreen() {
       {vehicles?.map((vehicle) => {
         const plate = formatPlate(vehicle.plate);
         return (
-          <Card key={vehicle.id}>
-            <Stack row gap="xs">
+          <Card key={vehicle.id} style={styles.card}>
+            <Stack row gap={0}>
               <Stack row grow>
                 <Icon name={vehicle.isEv ? 'car-electric-outline' : 'car-outline'} size={28} />
                 <Stack grow gap={0}>
@@ -79,3 +81,5 @@ export default function VehiclesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingRight: spacing.xs } });

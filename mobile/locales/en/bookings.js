@@ -33,6 +33,7 @@ export default {
       driver: 'You rent from {{name}}',
       owner: '{{name}} rents from you',
     },
+    addressErased: 'address erased with the owner’s account',
     refunded: '{{amount}} refunded',
     summaryTitle: 'Review and confirm',
     stayLonger: 'Stay longer',

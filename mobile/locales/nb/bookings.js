@@ -33,6 +33,7 @@ export default {
       driver: 'Du leier av {{name}}',
       owner: '{{name}} leier av deg',
     },
+    addressErased: 'adressen er slettet med utleiers konto',
     refunded: '{{amount}} refundert',
     summaryTitle: 'Se over og bekreft',
     stayLonger: 'Stå lenger',

@@ -39,7 +39,7 @@ export default {
       anySize: 'Alle størrelser',
       freeOfCharge: 'Gratis',
       hasCharger: 'Har lader',
-      instantBook: 'Direktebestilling',
+      instantBook: 'Direkte bestilling',
       maxPriceOrePerHour: 'Høyeste timepris',
       anyPrice: 'Alle',
       marketplaceId: 'Markedsplass',

@@ -41,7 +41,7 @@ export default function Ground({ bottom, ringsFrom }) {
       {!tileUrl && <Backdrop ringsFrom={ringsFrom} />}
       <View style={[styles.corner, { bottom: bottom + spacing.sm }]}>
         <View aria-hidden style={styles.plate}>
-          <Text variant="tab" color="mapLabel">
+          <Text variant="tab" color="mapLabel" allowFontScaling={false}>
             {format.distance(scaleM)}
           </Text>
           <View style={[styles.scale, { width: scaleM / resolution }]} />

@@ -1,13 +1,15 @@
 import { priceStay } from '@naboplass/domain/price';
 import { freeCancelUntil } from '@naboplass/domain/refund';
+import { stayFaults } from '@naboplass/domain/stay';
 import { parseInstant } from '@naboplass/domain/time';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChosenVehicle } from '../../../hooks/useChosenVehicle';
+import { useNow } from '../../../hooks/useNow';
 import { useQuoteQuery } from '../../../store/bookingsApi';
 import { useSpaceQuery } from '../../../store/searchApi';
-import { stayFromNow } from '../../../utils/stays';
+import { resolveWhen, stayFromNow } from '../../../utils/stays';
 import Card from '../../ui/Card';
 import DemoNotice from '../../ui/DemoNotice';
 import PriceRows from '../../ui/PriceRows';
@@ -25,6 +27,10 @@ import QuoteRefusal from './QuoteRefusal';
 const linkedStay = ({ start, end }) =>
   parseInstant(start) && parseInstant(end) > parseInstant(start) ? { start, end } : null;
 
+/** A start that has passed while the driver read the terms, or tried to pay, moves up to now. */
+const keptBookable = (stay, now) =>
+  stayFaults(stay, now)?.start === 'in_past' ? resolveWhen(stay, now).stay : stay;
+
 /** The listing's terms, shown until there is a vehicle and a free stay to get a quote for. */
 const listedTerms = (space, stay) => ({
   ...space,
@@ -36,7 +42,7 @@ export default function BookingSummaryScreen({ route: { params }, navigation }) 
   const { t } = useTranslation();
   const { spaceId, extendsBookingId } = params;
   const [firstStay] = useState(() => linkedStay(params) ?? stayFromNow());
-  const stay = linkedStay(params) ?? firstStay;
+  const stay = keptBookable(linkedStay(params) ?? firstStay, useNow(5000));
   const [isEditing, setIsEditing] = useState(false);
   const { vehicle, isLoading } = useChosenVehicle();
   const spaceQuery = useSpaceQuery(spaceId);

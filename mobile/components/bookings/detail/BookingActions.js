@@ -8,30 +8,35 @@ import ReportModal from '../../community/ReportModal';
 import Card from '../../ui/Card';
 import Row from '../../ui/Row';
 import CancelBookingModal from '../CancelBookingModal';
-import { otherParty } from '../parties';
-import { followingHour, sameHoursAgain } from './nextStays';
+import { canStillMeet, otherParty, spaceOf } from '../parties';
+import { oneHourLonger, sameHoursAgain } from './nextStays';
 import RefundModal from './RefundModal';
 import StatementModal from './StatementModal';
 
-export default function BookingActions({ booking }) {
+/** What can be done with a booking, but for the action that stands `inFooter`. */
+export default function BookingActions({ booking, inFooter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useOnline();
   const nameOf = usePersonName();
   const [modal, setModal] = useState(null);
-  const { id, spaceId, space, role, actions } = booking;
+  const { id, spaceId, role, actions } = booking;
   const other = otherParty(booking);
   const book = (params) => navigation.navigate('BookingSummary', { spaceId, ...params });
   const handleClose = () => setModal(null);
 
   // An owner who has yet to answer has Reject for that.
   const own = actions.filter((action) => action !== 'cancel' || !actions.includes('reject'));
-  const allowed = [...own, 'report', ...(role === 'driver' ? ['again'] : [])];
+  const allowed = [
+    ...own,
+    'report',
+    ...(role === 'driver' && canStillMeet(booking) ? ['again'] : []),
+  ];
   const rows = [
     {
       action: 'extend',
       icon: 'clock-plus-outline',
-      open: () => book({ ...followingHour(booking), extendsBookingId: id }),
+      open: () => book(oneHourLonger(booking)),
     },
     { action: 'again', icon: 'repeat', open: () => book(sameHoursAgain(booking, now())) },
     {
@@ -44,11 +49,13 @@ export default function BookingActions({ booking }) {
     { action: 'refund', icon: 'cash-refund' },
     { action: 'report', icon: 'flag-outline' },
     { action: 'cancel', icon: 'calendar-remove-outline' },
-  ].filter(({ action }) => allowed.includes(action));
+  ].filter(({ action }) => allowed.includes(action) && action !== inFooter);
 
   const reportTargets = [
     { type: 'user', id: other.id, label: nameOf(other) },
-    ...(role === 'driver' ? [{ type: 'space', id: spaceId, label: space.title }] : []),
+    ...(role === 'driver'
+      ? [{ type: 'space', id: spaceId, label: spaceOf(booking, t).title }]
+      : []),
   ];
 
   return (

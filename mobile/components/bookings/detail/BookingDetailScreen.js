@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { radii } from '../../../theme';
+import SpaceMap from '../../explore/map/SpaceMap';
 import { useBookingSeen } from '../../messaging/useBookingSeen';
 import MoneyLines from '../../money/MoneyLines';
+import Button from '../../ui/Button';
 import Card from '../../ui/Card';
 import PriceRows from '../../ui/PriceRows';
 import QueryStatus from '../../ui/QueryStatus';
@@ -14,10 +18,16 @@ import AccessNote from './AccessNote';
 import BookingActions from './BookingActions';
 import BookingFacts from './BookingFacts';
 import ClaimCard from './ClaimCard';
+import { oneHourLonger } from './nextStays';
 import StatusCard from './StatusCard';
 import Timeline from './Timeline';
 
-export default function BookingDetailScreen({ route: { params } }) {
+function mainActionOf({ status, actions }) {
+  if (actions.includes('accept')) return 'accept';
+  return status === 'active' && actions.includes('extend') ? 'extend' : null;
+}
+
+export default function BookingDetailScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const { booking, query } = useBooking(params.bookingId);
   useBookingSeen(params.bookingId);
@@ -32,16 +42,26 @@ export default function BookingDetailScreen({ route: { params } }) {
   }
 
   const showsTerms = booking.role === 'driver' && booking.actions.includes('cancel');
+  const showsMap = booking.role === 'driver' && ['confirmed', 'active'].includes(booking.status);
+  const mainAction = mainActionOf(booking);
+  const footers = {
+    accept: <AnswerButtons booking={booking} />,
+    extend: (
+      <Button
+        writes
+        icon="clock-plus-outline"
+        title={t('bookings.actions.extend')}
+        onPress={() => navigation.navigate('BookingSummary', oneHourLonger(booking))}
+      />
+    ),
+  };
   return (
-    <Screen
-      title={title}
-      onRefresh={query.refetch}
-      footer={booking.actions.includes('accept') && <AnswerButtons booking={booking} />}
-    >
+    <Screen title={title} onRefresh={query.refetch} footer={footers[mainAction]}>
       <StatusCard booking={booking} />
       <AccessNote booking={booking} />
       {booking.claim && <ClaimCard booking={booking} />}
       <BookingFacts booking={booking} />
+      {showsMap && <SpaceMap space={booking.space} style={styles.map} />}
       <Section title={t('bookings.price')}>
         <Card rows>
           <PriceRows amounts={booking} stay={booking} />
@@ -52,7 +72,7 @@ export default function BookingDetailScreen({ route: { params } }) {
           </Card>
         )}
       </Section>
-      <BookingActions booking={booking} />
+      <BookingActions booking={booking} inFooter={mainAction} />
       {showsTerms && (
         <Section title={t('bookings.terms.cancellation')}>
           <Card>
@@ -71,3 +91,5 @@ export default function BookingDetailScreen({ route: { params } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ map: { borderRadius: radii.card } });

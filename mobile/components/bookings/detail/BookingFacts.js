@@ -6,7 +6,7 @@ import { usePersonName } from '../../../hooks/usePersonName';
 import { showError } from '../../../utils/feedback';
 import Card from '../../ui/Card';
 import Row from '../../ui/Row';
-import { otherParty, otherRole } from '../parties';
+import { canStillMeet, otherParty, otherRole } from '../parties';
 import StayRows from '../StayRows';
 
 /** When, with which vehicle and with whom, and the ways to reach them. */
@@ -42,7 +42,7 @@ export default function BookingFacts({ booking }) {
       value: formatPhone(other.phone),
       onPress: () => Linking.openURL(`tel:${other.phone}`).catch(showError),
     },
-    booking.actions.includes('message') && {
+    canStillMeet(booking) && {
       icon: 'message-text-outline',
       label: t('bookings.message'),
       onPress: () => navigation.navigate('Conversation', { conversationId }),

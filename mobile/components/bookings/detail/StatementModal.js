@@ -19,6 +19,7 @@ export default function StatementModal({ bookingId, action, onClose }) {
   return (
     <Dialog
       title={t(`bookings.actions.${action}`)}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
         <Button writes title={t('bookings.claim.send')} busy={form.busy} onPress={form.submit} />

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/useFormat';
 import { usePersonName } from '../../../hooks/usePersonName';
 import Card from '../../ui/Card';
+import Icon from '../../ui/Icon';
+import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 import BookingStatus from '../BookingStatus';
-import { otherParty } from '../parties';
+import { canStillMeet, otherParty, spaceOf } from '../parties';
 import SpaceHeading from '../SpaceHeading';
 
 function nextStepKey({ status, role, cancelledBy }) {
@@ -27,12 +29,20 @@ export default function StatusCard({ booking }) {
     end: dayTime(booking.end),
     answerBy: booking.answerBy && dayTime(booking.answerBy),
   };
+  const heading = <SpaceHeading space={spaceOf(booking, t)} />;
 
   return (
     <Card>
-      <Touchable onPress={() => navigation.navigate('SpaceDetail', { spaceId: booking.spaceId })}>
-        <SpaceHeading space={booking.space} />
-      </Touchable>
+      {canStillMeet(booking) ? (
+        <Touchable onPress={() => navigation.navigate('SpaceDetail', { spaceId: booking.spaceId })}>
+          <Stack row gap={0}>
+            <Stack grow>{heading}</Stack>
+            <Icon name="chevron-right" color="outline" />
+          </Stack>
+        </Touchable>
+      ) : (
+        heading
+      )}
       <BookingStatus status={booking.status} />
       <Text>{t(`bookings.next.${nextStepKey(booking)}`, values)}</Text>
     </Card>

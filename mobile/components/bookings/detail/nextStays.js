@@ -9,7 +9,13 @@ import {
   toMs,
 } from '@naboplass/domain/time';
 
-export const followingHour = ({ end }) => ({ start: end, end: toIso(toMs(end) + HOUR) });
+/** The summary's params for the hour that follows a booking. */
+export const oneHourLonger = ({ id, spaceId, end }) => ({
+  spaceId,
+  extendsBookingId: id,
+  start: end,
+  end: toIso(toMs(end) + HOUR),
+});
 
 /** The same time of day and length, on the first day after both the booking and now. */
 export function sameHoursAgain(booking, now) {

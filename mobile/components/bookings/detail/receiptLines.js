@@ -1,8 +1,10 @@
 import { PRODUCT_NAME } from '@naboplass/domain/product';
+import { spaceOf } from '../parties';
 
 /** A receipt as groups of `[label, value]`, the same on the screen and in the shared text. */
 export function receiptLines(receipt, { t, format, nameOf }) {
-  const { operator, space, hours, priceOrePerHour, totalOre, refundedOre } = receipt;
+  const { operator, hours, priceOrePerHour, totalOre, refundedOre } = receipt;
+  const space = spaceOf(receipt, t);
   const { money, dateTime } = format;
   const sum = t('common.rentSum', { hours, price: money(priceOrePerHour) });
   const refunds = [

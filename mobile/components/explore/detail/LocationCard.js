@@ -1,38 +1,17 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { usePersonName } from '../../../hooks/usePersonName';
-import Map from '../../../platform/Map';
-import MapMarker from '../../../platform/MapMarker';
-import { radii, spacing } from '../../../theme';
-import { boundsAround } from '../../../utils/bounds';
+import { spacing } from '../../../theme';
 import Card from '../../ui/Card';
 import Row from '../../ui/Row';
-import MapBoundary from '../map/MapBoundary';
-import PricePin from '../map/PricePin';
-
-const SURROUNDINGS_M = 110;
+import SpaceMap from '../map/SpaceMap';
 
 export default function LocationCard({ space, onMarketplacePress }) {
   const { t } = useTranslation();
   const nameOf = usePersonName();
-  const { lat, lon } = space.location;
-  const camera = useMemo(
-    () => ({ bounds: boundsAround({ lat, lon }, SURROUNDINGS_M) }),
-    [lat, lon],
-  );
-
   return (
     <Card rows>
-      <MapBoundary>
-        <View style={styles.map}>
-          <Map still label={t('explore.map.around', { address: space.address })} camera={camera}>
-            <MapMarker location={space.location}>
-              <PricePin selected icon="parking" />
-            </MapMarker>
-          </Map>
-        </View>
-      </MapBoundary>
+      <SpaceMap space={space} style={styles.map} />
       <Row
         icon="home-group"
         label={space.marketplaceName}
@@ -49,12 +28,4 @@ export default function LocationCard({ space, onMarketplacePress }) {
   );
 }
 
-const styles = StyleSheet.create({
-  map: {
-    height: 170,
-    marginTop: spacing.field,
-    marginBottom: spacing.xs,
-    borderRadius: radii.small,
-    overflow: 'hidden',
-  },
-});
+const styles = StyleSheet.create({ map: { marginTop: spacing.field, marginBottom: spacing.xs } });

@@ -15,7 +15,7 @@ import StatusPill from '../../ui/StatusPill';
 import StayModal from '../../ui/StayModal';
 import VehiclePicker from '../../vehicles/VehiclePicker';
 import SpaceOverview from '../SpaceOverview';
-import { resolveWhen } from '../stays';
+import { resolveWhen } from '../../../utils/stays';
 import BookFooter from './BookFooter';
 import FreeCalendar from './FreeCalendar';
 import { clashOf } from './freeDays';

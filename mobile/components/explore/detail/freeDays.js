@@ -2,7 +2,7 @@ import { openIntervals } from '@naboplass/domain/availability';
 import { clip, covers, overlaps, toInterval, toIsoInterval } from '@naboplass/domain/intervals';
 import { MIN_STAY } from '@naboplass/domain/stay';
 import { MINUTE, osloClock, osloDay, osloInstant } from '@naboplass/domain/time';
-import { soon } from '../stays';
+import { soon } from '../../../utils/stays';
 
 /** A date's `range`, its `free` intervals, and its `state`: free, taken, closed or over. */
 export function describeDay(date, space, free, now) {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useConfigQuery } from '../../../store/accountApi';
 import { sizes, spacing } from '../../../theme';
 import Icon from '../../ui/Icon';
+import Pinned from '../../ui/Pinned';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
 
@@ -11,7 +12,7 @@ export default function ListNotes({ locationStatus, onLocate }) {
   const { t } = useTranslation();
   const { data: config } = useConfigQuery();
   return (
-    <View style={styles.notes}>
+    <Pinned style={styles.notes}>
       {config?.demo && (
         <View style={styles.line}>
           <Icon name="flask-outline" size={16} color="secondary" />
@@ -28,13 +29,19 @@ export default function ListNotes({ locationStatus, onLocate }) {
           </Text>
         </Touchable>
       )}
-    </View>
+    </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
   notes: { paddingTop: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingLeft: 6 },
-  target: { minHeight: sizes.touch, marginTop: -spacing.field + 2, marginBottom: -spacing.field },
+  // The padding makes a thumb's target of one line, and the margins take that room back.
+  target: {
+    minHeight: sizes.touch,
+    paddingVertical: spacing.field,
+    marginTop: -spacing.field + 2,
+    marginBottom: -spacing.field,
+  },
   text: { flex: 1 },
 });

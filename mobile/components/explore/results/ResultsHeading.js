@@ -4,6 +4,7 @@ import { useFormat } from '../../../hooks/useFormat';
 import { sizes, spacing } from '../../../theme';
 import Icon from '../../ui/Icon';
 import OsloTimeNote from '../../ui/OsloTimeNote';
+import Pinned from '../../ui/Pinned';
 import Stack from '../../ui/Stack';
 import Text from '../../ui/Text';
 import Touchable from '../../ui/Touchable';
@@ -21,9 +22,9 @@ export default function ResultsHeading({ search, results, children }) {
   const format = useFormat();
   const order = t(`explore.results.order.${search.order}`);
   return (
-    <Stack row gap={0} style={styles.heading}>
+    <Pinned style={styles.heading}>
       <Stack grow gap={0}>
-        <Text heading aria-live="polite" variant="subheader">
+        <Text heading aria-live="polite" variant="subheader" maxFontSizeMultiplier={1.2}>
           {countOf(results, t)}
         </Text>
         <Text variant="caption">{format.stay(search.stay)}</Text>
@@ -36,17 +37,23 @@ export default function ResultsHeading({ search, results, children }) {
           onPress={() => search.setOrder(search.order === 'distance' ? 'total' : 'distance')}
         >
           <Icon name="swap-vertical" size={18} />
-          <Text variant="captionStrong" color="brand">
+          <Text variant="captionStrong" color="brand" maxFontSizeMultiplier={1.2}>
             {order}
           </Text>
         </Touchable>
       )}
       {children}
-    </Stack>
+    </Pinned>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingLeft: spacing.card, paddingRight: spacing.xs, paddingBottom: spacing.sm },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.card,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
   order: { minHeight: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

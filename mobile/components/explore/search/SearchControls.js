@@ -7,9 +7,10 @@ import { spacing } from '../../../theme';
 import Badge from '../../ui/Badge';
 import Chip from '../../ui/Chip';
 import IconButton from '../../ui/IconButton';
+import Pinned from '../../ui/Pinned';
 import Stack from '../../ui/Stack';
 import StayModal from '../../ui/StayModal';
-import { PRESET_NAMES } from '../stays';
+import { PRESET_NAMES } from '../../../utils/stays';
 import FiltersModal from './FiltersModal';
 import SearchBar from './SearchBar';
 import { NEAR_ME } from './useSearch';
@@ -31,47 +32,49 @@ export default function SearchControls({ search, onPlacePress, children }) {
 
   return (
     <>
-      <Stack row gap="sm" style={styles.line}>
-        <SearchBar
-          place={place}
-          onPress={onPlacePress}
-          onClear={['place', 'area'].includes(origin.kind) && (() => search.setOrigin(NEAR_ME))}
-        />
-        <View>
-          <IconButton
-            icon="tune-variant"
-            variant="raised"
-            color="brand"
-            label={t(inUse ? 'explore.filters.openCounted' : 'explore.filters.title', {
-              number: inUse,
-            })}
-            onPress={() => setModal('filters')}
+      <Pinned>
+        <Stack row gap="sm" style={styles.line}>
+          <SearchBar
+            place={place}
+            onPress={onPlacePress}
+            onClear={['place', 'area'].includes(origin.kind) && (() => search.setOrigin(NEAR_ME))}
           />
-          <Badge count={inUse} style={styles.badge} />
-        </View>
-        {children}
-      </Stack>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      >
-        {PRESET_NAMES.map((name) => (
+          <View>
+            <IconButton
+              icon="tune-variant"
+              variant="raised"
+              color="brand"
+              label={t(inUse ? 'explore.filters.openCounted' : 'explore.filters.title', {
+                number: inUse,
+              })}
+              onPress={() => setModal('filters')}
+            />
+            <Badge count={inUse} style={styles.badge} />
+          </View>
+          {children}
+        </Stack>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {PRESET_NAMES.map((name) => (
+            <Chip
+              key={name}
+              role="radio"
+              title={t(`explore.when.${name}`)}
+              selected={search.preset === name}
+              onPress={() => search.setWhen(name)}
+            />
+          ))}
           <Chip
-            key={name}
-            role="radio"
-            title={t(`explore.when.${name}`)}
-            selected={search.preset === name}
-            onPress={() => search.setWhen(name)}
+            title={t('common.chooseTimes')}
+            selected={!search.preset}
+            onPress={() => setModal('stay')}
           />
-        ))}
-        <Chip
-          title={t('common.chooseTimes')}
-          selected={!search.preset}
-          onPress={() => setModal('stay')}
-        />
-        <Chip icon="car-outline" title={sizeName()} onPress={() => setModal('filters')} />
-      </ScrollView>
+          <Chip icon="car-outline" title={sizeName()} onPress={() => setModal('filters')} />
+        </ScrollView>
+      </Pinned>
       {modal === 'stay' && (
         <StayModal stay={search.stay} onSave={search.setWhen} onClose={handleClose} />
       )}

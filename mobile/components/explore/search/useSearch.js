@@ -2,7 +2,7 @@ import { VEHICLE_PRESETS } from '@naboplass/domain/vehicle';
 import { useChosenVehicle } from '../../../hooks/useChosenVehicle';
 import { useNow } from '../../../hooks/useNow';
 import { useRemembered } from '../../../hooks/useRemembered';
-import { resolveWhen } from '../stays';
+import { resolveWhen } from '../../../utils/stays';
 
 export const WALK_KM = 2;
 const TOWN_KM = 5;
