@@ -119,6 +119,24 @@ test('an edit names the bookings and holds that it newly clashes with, and chang
     assert.equal(after[field], booking[field]);
 });
 
+test('a driver who is blocked after booking no longer learns when the owner is away', async () => {
+  const { owner, driver, space, path, edit } = await scene();
+  await world.book(driver, space, MORNING);
+  await edit({
+    openPeriods: [stay('2027-03-01 08:00', '2027-03-22 08:00')],
+    blockedDates: ['2027-02-20'],
+  });
+  async function scheduleSeenBy(viewer) {
+    const { windows, openPeriods, blockedDates } = await viewer.get(path);
+    return [windows.length, openPeriods.length, blockedDates.length];
+  }
+  assert.deepEqual(await scheduleSeenBy(driver), [7, 1, 1]);
+  await owner.put(`/api/blocks/${driver.id}`);
+  assert.deepEqual(await scheduleSeenBy(driver), [0, 0, 0]);
+  await edit({ active: false });
+  assert.deepEqual(await scheduleSeenBy(owner), [7, 1, 1]);
+});
+
 test('a booked space stays in its marketplace', async () => {
   const { owner, driver, space, path } = await scene();
   const move = { marketplaceId: (await world.marketplace(owner)).id };

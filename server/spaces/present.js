@@ -19,15 +19,19 @@ export const presentListing = (space) => ({
   active: space.active,
 });
 
+// A schedule tells when its owner is away, which a blocked or removed driver has no need to know.
+const NO_SCHEDULE = { windows: [], blockedDates: [], openPeriods: [] };
+
 /** A whole space, from `visibleSpace`'s row. The access note is the caller's to add. */
 export function presentSpace(space, viewerId) {
   const isOwn = space.ownerId === viewerId;
+  const { windows, blockedDates, openPeriods } = isOwn || space.isOffered ? space : NO_SCHEDULE;
   return {
     ...presentListing(space),
     rules: space.rules,
-    windows: space.windows,
-    blockedDates: space.blockedDates,
-    openPeriods: space.openPeriods,
+    windows,
+    blockedDates,
+    openPeriods,
     marketplaceName: space.marketplaceName,
     platformFeePct: space.platformFeePct,
     isOwn,
