@@ -44,18 +44,21 @@ testInBothLanguages(
   async ({ world, open, t, allowFault }) => {
     allowFault(/409/);
     const { driver, space } = await scene(world);
-    await world.book(
-      await world.driver('First'),
-      space,
-      stay('2027-02-03 10:00', '2027-02-03 12:00'),
-    );
-    const page = await open(
-      driver,
-      summaryPath(space, stay('2027-02-03 11:00', '2027-02-03 13:00')),
-    );
+    const wanted = stay('2027-02-03 11:00', '2027-02-03 13:00');
+    const page = await open(driver, summaryPath(space, wanted));
+    await expect(page.getByRole('checkbox')).toBeEnabled();
+    const first = await world.driver('First');
+    await world.book(first, space, stay('2027-02-03 10:00', '2027-02-03 12:00'));
+    await confirm(page, t);
     await expectText(page, t('errors.unavailable'));
     await expect(page.getByRole('button', { name: t('bookings.confirm') })).toHaveCount(0);
     await inspect(page, 'summary-refused');
+
+    await press(page, t('bookings.changeTimes'));
+    await page.getByLabel(t('common.timeOf', { label: t('common.from') })).selectOption('12:00');
+    await press(page, t('common.useTimes'));
+    await expect(page.getByRole('checkbox')).toBeEnabled();
+    await expect(page.getByText(t('errors.unavailable'))).toHaveCount(0);
   },
 );
 

@@ -111,32 +111,31 @@ testInBothLanguages(
   },
 );
 
-test('an empty search leads to a request for the same place and time', async ({
-  world,
-  open,
-  t,
-}) => {
-  await world.product.features.gazetteer.addAddresses(SAMPLE_ADDRESSES);
-  const page = await open(await world.driver(), '/search');
-  await page.getByLabel(t('explore.places.field')).fill('storgata 12');
-  await page.keyboard.press('Enter');
-  await press(page, t('explore.when.tomorrow'), 'radio');
-  await expectText(page, t('explore.results.emptyTitle'));
-  await inspect(page, 'explore-empty');
-  await page
-    .getByRole('button', { name: t('explore.requestParking') })
-    .last()
-    .click();
-  await expect(page.getByRole('textbox').first()).toHaveValue('Storgata 12, Oslo');
-  await expectText(page, /2 Feb.*08:00/);
+testInBothLanguages(
+  'an empty search leads to a request for the same place and time',
+  async ({ world, open, t }) => {
+    await world.product.features.gazetteer.addAddresses(SAMPLE_ADDRESSES);
+    const page = await open(await world.driver(), '/search');
+    await page.getByLabel(t('explore.places.field')).fill('storgata 12');
+    await page.keyboard.press('Enter');
+    await press(page, t('explore.when.tomorrow'), 'radio');
+    await expectText(page, t('explore.results.emptyTitle'));
+    await inspect(page, 'explore-empty');
+    await page
+      .getByRole('button', { name: t('explore.requestParking') })
+      .last()
+      .click();
+    await expect(page.getByRole('textbox').first()).toHaveValue('Storgata 12, Oslo');
+    await expectText(page, /2\.? feb.*08:00/i);
 
-  await press(page, t('common.back'));
-  await page.getByRole('button', { name: t('explore.findMarketplaces') }).click();
-  await expect(page).toHaveURL(/\/marketplaces$/);
-  await press(page, t('common.back'));
-  await press(page, t('explore.myMarketplaces'));
-  await expect(page).toHaveURL(/\/admin$/);
-});
+    await press(page, t('common.back'));
+    await page.getByRole('button', { name: t('explore.findMarketplaces') }).click();
+    await expect(page).toHaveURL(/\/marketplaces$/);
+    await press(page, t('common.back'));
+    await press(page, t('explore.myMarketplaces'));
+    await expect(page).toHaveURL(/\/admin$/);
+  },
+);
 
 test('a slow reply never overwrites a newer one', async ({ world, open, t }) => {
   await listSpaces(world, [

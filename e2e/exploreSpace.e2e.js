@@ -39,7 +39,7 @@ testInBothLanguages(
     const page = await open(await world.driver(), `/spaces/${space.id}?${wanted}`);
     const week = page.getByRole('group', { name: /1\.? feb.*7\.? feb/i });
     await expect(week.locator('> *')).toHaveText([
-      /–24:00$/,
+      /12:05–24:00$/,
       /00:00–15:00$/,
       new RegExp(`3\\.? feb\\.?${t('explore.calendar.taken')}$`, 'i'),
       /11:00–24:00$/,

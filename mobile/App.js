@@ -10,11 +10,13 @@ import SessionGate from './components/navigation/SessionGate';
 import FlashMessages from './components/ui/FlashMessages';
 import { useAppFonts } from './hooks/useAppFonts';
 import './locales';
+import { keepLight } from './platform/colorScheme';
 import { startCrashReports } from './platform/crashReports';
 import { createStore, startPersisting } from './store';
 import { colors, sizes } from './theme';
 
 startCrashReports();
+keepLight();
 
 export default function App() {
   const [store] = useState(createStore);

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enGB } from 'date-fns/locale/en-GB';
 import { nb } from 'date-fns/locale/nb';
+import i18next from 'i18next';
 import { now } from './serverClock';
 
 const STYLES = {
@@ -34,6 +35,8 @@ export function createFormat(language) {
 
   return {
     money: (ore) => formatOre(ore, language),
+    /** As `money`, but nothing to pay reads as free. */
+    price: (ore) => (ore ? formatOre(ore, language) : i18next.t('common.free', { lng: language })),
     distance: (metres) => formatDistance(metres, language),
     decimal: (number) => formatDecimal(number, language),
     calendar,

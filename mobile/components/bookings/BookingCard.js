@@ -38,7 +38,7 @@ export default function BookingCard({ booking }) {
           </Text>
         ) : (
           <Text variant="rowStrong" color={amountOre ? 'brand' : 'success'}>
-            {amountOre ? format.money(amountOre) : t('common.free')}
+            {format.price(amountOre)}
           </Text>
         )}
       </Stack>

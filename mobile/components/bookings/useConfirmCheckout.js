@@ -17,9 +17,11 @@ export function useConfirmCheckout(termsKey) {
   const navigation = useNavigation();
   const [openCheckout] = useOpenCheckoutMutation();
   const [acceptedKey, setAcceptedKey] = useState(null);
+  const [triedKey, setTriedKey] = useState(null);
 
   const { run, busy, error } = useAction(
     async (body) => {
+      setTriedKey(termsKey);
       const { data: checkout, error: refusal } = await openCheckout({ ...body, acceptTerms: true });
       if (refusal?.code === 'quote_changed') setAcceptedKey(null);
       if (refusal) throw refusal;
@@ -34,6 +36,7 @@ export function useConfirmCheckout(termsKey) {
     setAccepted: (isTicked) => setAcceptedKey(isTicked ? termsKey : null),
     confirm: run,
     busy,
-    error,
+    // A refusal is about the terms that were tried, unless it says that they have changed.
+    error: triedKey === termsKey || error?.code === 'quote_changed' ? error : null,
   };
 }

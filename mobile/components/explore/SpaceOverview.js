@@ -14,13 +14,10 @@ import RulesCard from './detail/RulesCard';
 /** A listing as drivers see it. `children` stand between its heading and its rules. */
 export default function SpaceOverview({ space, onMarketplacePress, children }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { price } = useFormat();
   const limit = (cm) => (cm ? t('explore.space.cm', { cm }) : t('explore.space.noLimit'));
   const figures = [
-    {
-      value: space.priceOrePerHour ? money(space.priceOrePerHour) : t('common.free'),
-      label: t('explore.space.hourlyPrice'),
-    },
+    { value: price(space.priceOrePerHour), label: t('explore.space.hourlyPrice') },
     { value: limit(space.maxLengthCm), label: t('explore.space.maxLength') },
     { value: limit(space.maxHeightCm), label: t('explore.space.maxHeight') },
   ];

@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   secondary: { borderWidth: 1.5, borderColor: colors.brand },
   compact: { minHeight: sizes.touch, paddingHorizontal: spacing.card },
   grow: { flexGrow: 1, flexShrink: 1, minWidth: '40%' },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
 });

@@ -30,6 +30,7 @@ export default function ConfirmModal(props) {
 
   const footer = (
     <>
+      <ErrorNotice error={confirm.error} />
       <Button
         title={confirmTitle}
         variant={destructive ? 'destructive' : 'primary'}
@@ -49,7 +50,6 @@ export default function ConfirmModal(props) {
     <Dialog title={title} onClose={onClose} footer={footer}>
       {message ? <Text>{message}</Text> : null}
       {children}
-      <ErrorNotice error={confirm.error} />
     </Dialog>
   );
 }

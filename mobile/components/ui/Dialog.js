@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import Button from './Button';
 import IconButton from './IconButton';
-import Pinned from './Pinned';
+import Pinned, { MaxScaleContext } from './Pinned';
 import Text from './Text';
 
 /**
@@ -65,7 +65,8 @@ export default function Dialog({ title, isDirty, onClose, footer, children }) {
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
           >
-            {children}
+            {/* The button that opened it may stand in a pinned bar. */}
+            <MaxScaleContext value={undefined}>{children}</MaxScaleContext>
           </ScrollView>
           {footer ? <Pinned style={styles.footer}>{isAsking ? question : footer}</Pinned> : null}
         </View>
@@ -98,6 +99,11 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.gutter,
   },
   title: { flex: 1 },
-  content: { gap: spacing.field, paddingHorizontal: spacing.gutter, paddingBottom: spacing.card },
-  footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.card },
+  content: { gap: spacing.field, paddingHorizontal: spacing.gutter, paddingBottom: spacing.field },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.card,
+  },
 });

@@ -61,6 +61,6 @@ const styles = StyleSheet.create({
   texts: { flex: 1 },
   // A value that does not fit beside its label goes under it.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  label: { flexShrink: 1 },
-  value: { flexShrink: 1, marginLeft: 'auto', textAlign: 'right' },
+  label: { maxWidth: '100%' },
+  value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
 });

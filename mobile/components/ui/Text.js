@@ -1,21 +1,17 @@
-import { useContext } from 'react';
 import { Text as NativeText } from 'react-native';
 import { colors, type } from '../../theme';
-import { MaxScaleContext } from './Pinned';
+import { useMaxScale } from './useMaxScale';
 
 /** `variant` is a key of the theme's type, and `color` of its colours. */
 export default function Text({ variant = 'body', color, center, heading, style, ...props }) {
-  const inherited = useContext(MaxScaleContext);
-  const maxScale =
-    props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? inherited);
+  const ownLimit = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+  const limit = useMaxScale(ownLimit, props.dataSet);
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       aria-level={heading ? 2 : undefined}
       {...props}
-      maxFontSizeMultiplier={maxScale}
-      // The web ignores that limit; with this the browser tests apply it as a phone does.
-      dataSet={{ ...props.dataSet, maxScale }}
+      {...limit}
       style={[
         type[variant],
         color && { color: colors[color] },

@@ -1,14 +1,17 @@
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radii, sizes, spacing, type } from '../../theme';
 import Field from './Field';
+import { useMaxScale } from './useMaxScale';
 
 export default function TextField({ label, hint, reason, grow, style, ...input }) {
+  const limit = useMaxScale();
   return (
     <Field label={label} hint={hint} reason={reason} grow={grow}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(reason)}
         placeholderTextColor={colors.secondary}
+        {...limit}
         {...input}
         style={[styles.input, input.multiline && styles.multiline, reason && styles.refused, style]}
       />

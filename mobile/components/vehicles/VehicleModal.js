@@ -42,7 +42,12 @@ export default function VehicleModal({ vehicle, onSaved, onClose }) {
       title={t(vehicle ? 'vehicles.edit' : 'vehicles.add')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />}
+      footer={
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />
+        </>
+      }
     >
       <FormField
         form={form}
@@ -81,7 +86,6 @@ export default function VehicleModal({ vehicle, onSaved, onClose }) {
         value={isEv}
         onChange={(value) => form.setValue('isEv', value, { shouldDirty: true })}
       />
-      <ErrorNotice error={form.submitError} />
     </Dialog>
   );
 }

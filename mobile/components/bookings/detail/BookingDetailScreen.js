@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useOnline } from '../../../hooks/useOnline';
 import { radii } from '../../../theme';
 import SpaceMap from '../../explore/map/SpaceMap';
 import { useBookingSeen } from '../../messaging/useBookingSeen';
@@ -30,6 +31,7 @@ function mainActionOf({ status, actions }) {
 export default function BookingDetailScreen({ route: { params }, navigation }) {
   const { t } = useTranslation();
   const { booking, query } = useBooking(params.bookingId);
+  const isOnline = useOnline();
   useBookingSeen(params.bookingId);
 
   const title = t('bookings.detailTitle');
@@ -42,7 +44,8 @@ export default function BookingDetailScreen({ route: { params }, navigation }) {
   }
 
   const showsTerms = booking.role === 'driver' && booking.actions.includes('cancel');
-  const showsMap = booking.role === 'driver' && ['confirmed', 'active'].includes(booking.status);
+  const showsMap =
+    isOnline && booking.role === 'driver' && ['confirmed', 'active'].includes(booking.status);
   const mainAction = mainActionOf(booking);
   const footers = {
     accept: <AnswerButtons booking={booking} />,

@@ -22,12 +22,14 @@ export default function StatementModal({ bookingId, action, onClose }) {
       isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button writes title={t('bookings.claim.send')} busy={form.busy} onPress={form.submit} />
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button writes title={t('bookings.claim.send')} busy={form.busy} onPress={form.submit} />
+        </>
       }
     >
       <Text>{t(`bookings.claim.intro.${action}`)}</Text>
       <FormField multiline form={form} name="text" label={t('bookings.claim.whatHappened')} />
-      <ErrorNotice error={form.submitError} />
     </Dialog>
   );
 }

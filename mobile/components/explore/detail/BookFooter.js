@@ -40,7 +40,7 @@ export default function BookFooter(props) {
         <Stack grow gap={0}>
           <Text variant="small">
             <Text variant="figure" color={totalOre ? 'brand' : 'success'}>
-              {totalOre ? format.money(totalOre) : t('common.free')}
+              {format.price(totalOre)}
             </Text>
             {totalOre > 0 && ` ${t('explore.space.withFee')}`}
           </Text>

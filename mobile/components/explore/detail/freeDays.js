@@ -7,7 +7,8 @@ import { soon } from '../../../utils/stays';
 /** A date's `range`, its `free` intervals, and its `state`: free, taken, closed or over. */
 export function describeDay(date, space, free, now) {
   const range = osloDay(date);
-  const day = { date, range, free: clip(free, range) };
+  const left = { start: Math.max(range.start, soon(now)), end: range.end };
+  const day = { date, range, free: clip(free, left) };
   if (day.free.length > 0) return { ...day, state: 'free' };
   const open = openIntervals(space, range);
   if (open.length === 0) return { ...day, state: 'closed' };

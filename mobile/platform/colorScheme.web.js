@@ -1,0 +1,2 @@
+/** A page stays light unless it asks to follow the system. */
+export function keepLight() {}
