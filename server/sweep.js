@@ -8,18 +8,17 @@ export function createSweep({ clock, log }) {
   const jobs = [];
   let timer;
   let stopped = false;
+  let handled = 0;
 
   // Each job has its own queue, so one that waits for Stripe never delays a hold's expiry.
   function runJob(job) {
     job.waiting ??= job.running.then(async () => {
       job.waiting = undefined;
-      let handled = 0;
       try {
         for (let count; !stopped && (count = await job.work(clock.now()));) handled += count;
       } catch (error) {
         log.error({ err: error, job: job.name }, 'a timed job failed');
       }
-      return handled;
     });
     job.running = job.waiting;
     return job.running;
@@ -33,11 +32,12 @@ export function createSweep({ clock, log }) {
     add: (name, work) => jobs.push({ name, work, running: Promise.resolve() }),
     /** Resolves when nothing is due any more, the work that one job makes for another included. */
     async settle() {
-      let handled;
+      // The timer's rounds count too: they can make work for a job that this pass has gone by.
+      let before;
       do {
-        handled = 0;
-        for (const job of jobs) handled += await runJob(job);
-      } while (handled > 0);
+        before = handled;
+        for (const job of jobs) await runJob(job);
+      } while (handled > before);
     },
     start() {
       timer = setInterval(nudge, INTERVAL_MS).unref();
