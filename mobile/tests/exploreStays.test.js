@@ -1,7 +1,7 @@
 import { toInterval } from '@naboplass/domain/intervals';
 import { osloDay } from '@naboplass/domain/time';
 import { oslo, stay } from '../../testing/world';
-import { clashOf, stayOnDay } from '../components/explore/detail/freeDays';
+import { clashOf, describeDay, stayOnDay } from '../components/explore/detail/freeDays';
 import { resolveWhen } from '../utils/stays';
 
 const at = (reading) => Date.parse(oslo(reading));
@@ -35,6 +35,18 @@ test.each([
   const day = { date: '2027-02-01', range: osloDay('2027-02-01') };
   const chosen = stay('2027-01-30 10:00', '2027-01-30 13:00');
   expect(stayOnDay(chosen, day, free.map(toInterval), at('2027-01-29 12:00'))).toEqual(expected);
+});
+
+test('today shows only the hours that are left, and none in its last minutes', () => {
+  const space = {
+    windows: [{ weekday: 1, startMinute: 0, endMinute: 1440 }],
+    openPeriods: [],
+    blockedDates: [],
+  };
+  const free = [toInterval(stay('2027-02-01 11:00', '2027-02-02 09:00'))];
+  const today = (time) => describeDay('2027-02-01', space, free, at(`2027-02-01 ${time}`));
+  expect(today('12:02').free).toEqual([toInterval(stay('2027-02-01 12:05', '2027-02-02 00:00'))]);
+  expect(today('23:57')).toMatchObject({ free: [], state: 'over' });
 });
 
 test('a stay that is not free is offered the nearest of the same length, if there is one', () => {

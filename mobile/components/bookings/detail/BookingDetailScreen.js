@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOnline } from '../../../hooks/useOnline';
-import { radii } from '../../../theme';
+import { spacing } from '../../../theme';
 import SpaceMap from '../../explore/map/SpaceMap';
 import { useBookingSeen } from '../../messaging/useBookingSeen';
 import MoneyLines from '../../money/MoneyLines';
@@ -64,7 +64,11 @@ export default function BookingDetailScreen({ route: { params }, navigation }) {
       <AccessNote booking={booking} />
       {booking.claim && <ClaimCard booking={booking} />}
       <BookingFacts booking={booking} />
-      {showsMap && <SpaceMap space={booking.space} style={styles.map} />}
+      {showsMap && (
+        <Card style={styles.map}>
+          <SpaceMap space={booking.space} />
+        </Card>
+      )}
       <Section title={t('bookings.price')}>
         <Card rows>
           <PriceRows amounts={booking} stay={booking} />
@@ -95,4 +99,4 @@ export default function BookingDetailScreen({ route: { params }, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ map: { borderRadius: radii.card } });
+const styles = StyleSheet.create({ map: { padding: spacing.sm } });

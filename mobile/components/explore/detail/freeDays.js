@@ -8,7 +8,7 @@ import { soon } from '../../../utils/stays';
 export function describeDay(date, space, free, now) {
   const range = osloDay(date);
   const left = { start: Math.max(range.start, soon(now)), end: range.end };
-  const day = { date, range, free: clip(free, left) };
+  const day = { date, range, free: left.start < left.end ? clip(free, left) : [] };
   if (day.free.length > 0) return { ...day, state: 'free' };
   const open = openIntervals(space, range);
   if (open.length === 0) return { ...day, state: 'closed' };
