@@ -35,7 +35,7 @@ export async function startDemo(options) {
   if (options.stoppedAt) clock.stopAt(options.stoppedAt);
   const standIn = await connectStandIn({ dataDir, clock, url: standInUrl });
 
-  const httpServer = await listen(port, lanAddress ? '0.0.0.0' : '127.0.0.1');
+  const { httpServer, app } = await listen(port, lanAddress ? '0.0.0.0' : '127.0.0.1');
   const urlOn = (host) => `http://${host}:${httpServer.address().port}`;
   const url = urlOn('127.0.0.1');
 
@@ -49,7 +49,7 @@ export async function startDemo(options) {
     ],
   };
   const product = createProduct({ db, clock, stripe: standIn.client, mailer, settings, log });
-  product.attach(httpServer, [demoControls(product, standIn), ...standIn.routes]);
+  product.attach({ httpServer, app }, [demoControls(product, standIn), ...standIn.routes]);
   await standIn.serve(product, url);
 
   return {

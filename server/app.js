@@ -1,4 +1,3 @@
-import express from 'express';
 import { createAccounts } from './accounts/index.js';
 import { createBlocks } from './blocks/index.js';
 import { createBookings } from './bookings/index.js';
@@ -66,10 +65,10 @@ function createFeatures(services) {
  * idempotency. `direct` is under /api ahead of those, for hot reads that check the session in
  * their own query. `open` is at the root, for pages and webhooks.
  */
-function createHttpApp(services, features, extraRoutes) {
+function mountRoutes(app, services, features, extraRoutes) {
   const { clock, log, settings, userLimits, idempotency } = services;
   const routers = (kind) => Object.values(features).flatMap((feature) => feature[kind] ?? []);
-  const app = express().disable('x-powered-by').disable('etag');
+  app.disable('x-powered-by').disable('etag');
   app.set('trust proxy', settings.trustProxy);
   app.use(logRequests(log));
   app.use((req, res, next) => {
@@ -93,7 +92,7 @@ function createHttpApp(services, features, extraRoutes) {
 
 /**
  * Builds the product on a migrated database. `stripe` and `mailer` may be null.
- * `attach` puts it on an HTTP server and starts the sweep; commands do without.
+ * `attach` puts it on what `listen` gives and starts the sweep; commands do without.
  */
 export function createProduct({ db, clock, stripe, mailer, settings, log }) {
   const sweep = createSweep({ clock, log });
@@ -104,8 +103,8 @@ export function createProduct({ db, clock, stripe, mailer, settings, log }) {
   return {
     ...services,
     features,
-    attach(httpServer, extraRoutes = []) {
-      httpServer.on('request', createHttpApp(services, features, extraRoutes));
+    attach({ httpServer, app }, extraRoutes = []) {
+      httpServer.on('request', mountRoutes(app, services, features, extraRoutes));
       httpServer.on('clientError', answerUnparsable);
       features.notifications.attach(httpServer);
       sweep.start();

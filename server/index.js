@@ -61,11 +61,11 @@ export async function startLive(environment, log) {
   const { product, close } = await openLiveProduct(environment, log);
   await product.features.gazetteer.ensureTowns();
   await product.features.search.ready();
-  const httpServer = await listen(environment.port, environment.host);
-  product.attach(httpServer);
+  const listener = await listen(environment.port, environment.host);
+  product.attach(listener);
   return {
     close() {
-      drain(httpServer, SHUTDOWN_GRACE_MS);
+      drain(listener.httpServer, SHUTDOWN_GRACE_MS);
       return close();
     },
   };
