@@ -48,6 +48,7 @@ testInBothLanguages(
     const adminPage = await open(admin, '/profile');
     await pressRow(adminPage, `${t('community.admin.entry')} 1`);
     await expectText(adminPage, NAME);
+    await expect(adminPage.getByText(/^(Solsiden|Grünerløkka) /).first()).toHaveText(NAME);
     await inspect(adminPage, 'admin-overview');
     await pressRow(adminPage, `${t('community.admin.sections.pending.title')} 1`);
     await expectText(adminPage, 'Leilighet H0203');
@@ -92,6 +93,8 @@ testInBothLanguages(
     await press(driverPage, t('community.report.reasons.wrong_info'), 'radio');
     await driverPage.getByLabel(t('community.report.text')).fill('Plassen ligger ute.');
     await inspect(driverPage, 'report');
+    await confirm(driverPage, t('common.close'));
+    await confirm(driverPage, t('common.keepEditing'));
     await press(driverPage, t('community.report.send'));
     await expectText(driverPage, t('community.report.sent'));
 
@@ -205,7 +208,7 @@ testInBothLanguages(
     await press(page, t('community.marketplace.visibility.open'), 'radio');
     await expectText(page, t('community.form.opening'));
     await press(page, t('common.back'));
-    await confirm(page, t('common.cancel'));
+    await confirm(page, t('common.keepEditing'));
     await press(page, t('common.save'));
     await expectText(page, t('community.admin.find'));
     const [saved] = (await admin.get('/api/marketplaces')).items;

@@ -3,6 +3,7 @@ import { formatOre } from '../domain/format.js';
 import { OSLO_CENTRE } from '../domain/geo.js';
 import { requestParking, sendOffer } from '../testing/offers.js';
 import { startSignIn } from '../testing/signIn.js';
+import { stay } from '../testing/world.js';
 import { expect, expectText, press, testInBothLanguages } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
@@ -56,6 +57,10 @@ testInBothLanguages(
     await press(ownerPage, t('messaging.offer.view'));
     await expectText(ownerPage, t('owner.price.youGet'));
     await inspect(ownerPage, 'offer-sent');
+    await press(ownerPage, t('messaging.offer.message'));
+    await expectText(ownerPage, t('messaging.chat.noMessagesHelp.owner'));
+    await inspect(ownerPage, 'conversation-empty');
+    await press(ownerPage, t('common.back'));
     await press(ownerPage, t('common.back'));
 
     await press(page, t('bookings.terms.accept'), 'checkbox');
@@ -88,7 +93,10 @@ testInBothLanguages(
       heightCm: 160,
     });
     const owner = await world.owner();
-    const space = await world.space(owner);
+    const space = await world.space(owner, { instantBook: false });
+    const booked = stay('2027-02-03 10:00', '2027-02-03 13:00');
+    const booking = await world.book({ ...driver, vehicle }, space, booked);
+    await owner.post(`/api/bookings/${booking.id}/accept`, {});
     const offer = await sendOffer(owner, await requestParking({ ...driver, vehicle }), space);
 
     const page = await open(null, `/offers/${offer.id}`);
@@ -108,10 +116,17 @@ testInBothLanguages(
     ).toBeVisible();
     await press(
       relaunched,
-      t('common.tabWithBadge', { title: t('common.tabs.Bookings'), count: 1 }),
+      t('common.tabWithBadge', { title: t('common.tabs.Bookings'), count: 2 }),
       'tab',
     );
     await expectText(relaunched, t('messaging.offer.priced', { price: formatOre(6600, language) }));
+    await expectText(relaunched, t('messaging.changes.confirmed'));
     await inspect(relaunched, 'waiting-offer');
+    // With both waiting, the first booking still ends above the tab bar on a small phone.
+    await relaunched.setViewportSize({ width: 360, height: 640 });
+    const card = await relaunched.getByRole('button', { name: /Ola Owner/ }).boundingBox();
+    expect(card.y + card.height).toBeLessThan(
+      (await relaunched.getByRole('tablist').boundingBox()).y,
+    );
   },
 );

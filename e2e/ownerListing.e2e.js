@@ -52,6 +52,7 @@ async function listPaidSpace(page, { t, language }) {
   await pickDays(page, dayName(language, 8), dayName(language, 28));
   await inspect(page, 'form-away');
   await press(page, t('owner.away.confirm'));
+  await expect(page.getByRole('button', { name: / 8\.? feb.* 28\.? feb\.?$/i })).toBeVisible();
   await next();
 
   await field(page, t, 'priceOrePerHour').fill('19,95');

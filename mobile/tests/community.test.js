@@ -81,3 +81,32 @@ test('an admin renames a marketplace in its settings', async () => {
   await screen.findByText('My marketplaces');
   expect((await admin.get(path)).name).toBe('Nyttnavn');
 });
+
+test('an admin resolves a report, removes its listing and names another admin', async () => {
+  const { admin, id, path } = await privateMarketplace('Rognetunet');
+  const [owner, reporter] = [await world.owner('Ola'), await world.user('Rolf')];
+  for (const user of [owner, reporter]) {
+    await user.post(`${path}/join`);
+    await admin.patch(`${path}/members/${user.id}`, { status: 'approved' });
+  }
+  const space = await world.space(owner, { marketplaceId: id, windows: [] });
+  await reporter.post('/api/reports', { targetType: 'space', targetId: space.id, reason: 'spam' });
+  async function answer(name) {
+    fireEvent.press((await screen.findAllByRole('button', { name }))[0]);
+    fireEvent.press(within(await screen.findByLabelText(/\?$/)).getByRole('button', { name }));
+  }
+
+  await openScreen(admin, 'AdminOverview');
+  for (const [section, action] of [
+    ['Open reports', 'Resolve'],
+    ['Listings', 'Remove listing'],
+  ]) {
+    await press(section);
+    await answer(action);
+    await screen.findByText('Nothing here now');
+    await press('Back');
+  }
+  await press('Members');
+  await answer('Make admin');
+  await waitFor(async () => expect((await owner.get(path)).membership.role).toBe('admin'));
+});

@@ -31,9 +31,18 @@ export default function ReportModal({ targets, marketplaceId, onClose }) {
   return (
     <Dialog
       title={t('community.report.title')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button title={t('community.report.send')} writes busy={form.busy} onPress={form.submit} />
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button
+            title={t('community.report.send')}
+            writes
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <Field label={t('community.report.about')}>
@@ -69,7 +78,6 @@ export default function ReportModal({ targets, marketplaceId, onClose }) {
         label={t('community.report.text')}
         hint={t('community.report.privacy')}
       />
-      <ErrorNotice error={form.submitError} />
     </Dialog>
   );
 }

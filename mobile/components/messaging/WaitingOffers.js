@@ -31,13 +31,12 @@ export default function WaitingOffers({ count, last }) {
     <>
       {offers.map(({ id, space, totalOre, ...stay }, index) => {
         const title = space?.title ?? t('messaging.offer.hiddenSpace');
-        const price = totalOre ? format.money(totalOre) : t('common.free');
         return (
           <Row
             key={id}
             last={last && index === offers.length - 1}
             icon="tag-outline"
-            label={t('messaging.offer.priced', { price })}
+            label={t('messaging.offer.priced', { price: format.price(totalOre) })}
             detail={isOpen ? `${title}\n${format.stay(stay)}` : title}
             onPress={() => navigation.navigate('OfferDetail', { offerId: id })}
           />

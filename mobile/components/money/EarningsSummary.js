@@ -51,8 +51,10 @@ export default function EarningsSummary({ earnings, month, onMonthChange }) {
           {Object.entries(EARNING_STATES).map(([state, { fill }]) => (
             <Stack key={state} row wrap gap="sm">
               <View style={[styles.swatch, fill ? { backgroundColor: fill } : styles.hollow]} />
-              <Text style={styles.name}>{t(`money.earnings.states.${state}`)}</Text>
-              <Text variant="bodyStrong">{format.money(amounts[`${state}Ore`])}</Text>
+              <Text>{t(`money.earnings.states.${state}`)}</Text>
+              <Text variant="bodyStrong" style={styles.amount}>
+                {format.money(amounts[`${state}Ore`])}
+              </Text>
             </Stack>
           ))}
         </Stack>
@@ -66,5 +68,5 @@ const styles = StyleSheet.create({
   legend: { padding: spacing.field, borderRadius: radii.card, backgroundColor: colors.panel },
   swatch: { width: 12, height: 12, borderRadius: 3 },
   hollow: { borderWidth: 1, borderColor: colors.outline },
-  name: { flexGrow: 1 },
+  amount: { marginLeft: 'auto' },
 });

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
@@ -7,18 +6,21 @@ import Text from '../ui/Text';
 
 /** A card's title with an amount, which goes under it when there is no room beside it. */
 export default function PriceHeading({ title, ore, color = ore ? 'brand' : 'success' }) {
-  const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Stack row wrap spread gap={0} style={styles.line}>
+    <Stack row wrap gap={0} style={styles.line}>
       <Text variant="rowStrong" style={styles.title}>
         {title}
       </Text>
-      <Text variant="figure" color={color}>
-        {ore ? format.money(ore) : t('common.free')}
+      <Text variant="figure" color={color} style={styles.amount}>
+        {format.price(ore)}
       </Text>
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ line: { columnGap: spacing.sm }, title: { maxWidth: '100%' } });
+const styles = StyleSheet.create({
+  line: { columnGap: spacing.sm },
+  title: { maxWidth: '100%' },
+  amount: { marginLeft: 'auto' },
+});

@@ -21,16 +21,13 @@ import { draftKey } from './form/draft';
 
 export default function OwnSpaceCard({ space }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, price } = useFormat();
   const navigation = useNavigation();
   const { id: spaceId, title, priceOrePerHour, nextBooking } = space;
   const [draft] = useRemembered(draftKey({ spaceId }));
 
   const figures = [
-    {
-      value: priceOrePerHour ? money(priceOrePerHour) : t('common.free'),
-      label: t('owner.card.perHour'),
-    },
+    { value: price(priceOrePerHour), label: t('owner.card.perHour') },
     { value: space.upcomingCount, label: t('owner.card.upcoming') },
     { value: money(space.monthEarningsOre), label: t('owner.card.thisMonth') },
   ];

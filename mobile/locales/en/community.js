@@ -73,8 +73,6 @@ export default {
       approvalOn: 'An admin answers each request.',
       approvalOff: 'Anyone can join at once.',
       fee: 'The platform fee is {{percent}}%. The operator sets it.',
-      discardTitle: 'Discard your changes?',
-      discard: 'Discard',
     },
     profile: {
       edit: 'Edit profile',

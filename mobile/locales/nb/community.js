@@ -75,8 +75,6 @@ export default {
       approvalOn: 'En administrator svarer på hver forespørsel.',
       approvalOff: 'Hvem som helst kan bli med straks.',
       fee: 'Plattformgebyret er {{percent}} %. Det settes av operatøren.',
-      discardTitle: 'Forkaste endringene?',
-      discard: 'Forkast',
     },
     profile: {
       edit: 'Rediger profil',

@@ -1,5 +1,6 @@
 import { isAdmin } from '@naboplass/domain/membership';
 import { useTranslation } from 'react-i18next';
+import { itemsOf } from '../../../store/api';
 import { useMarketplacesInfiniteQuery } from '../../../store/marketplacesApi';
 import { useRefetchOnReturn } from '../../messaging/useRefetchOnReturn';
 import Button from '../../ui/Button';
@@ -7,6 +8,11 @@ import EmptyState from '../../ui/EmptyState';
 import ListScreen from '../../ui/ListScreen';
 import MarketplaceCard from '../marketplaces/MarketplaceCard';
 import AdminCard from './AdminCard';
+import { workIn } from './sections';
+
+const busiestFirst = (data) => ({
+  pages: [{ items: itemsOf(data).sort((a, b) => workIn(b) - workIn(a)) }],
+});
 
 /** All of the user's marketplaces, since Explore's button brings plain members here too. */
 export default function AdminOverviewScreen({ navigation }) {
@@ -16,7 +22,7 @@ export default function AdminOverviewScreen({ navigation }) {
   return (
     <ListScreen
       title={t('community.admin.title')}
-      query={query}
+      query={{ ...query, currentData: query.currentData && busiestFirst(query.currentData) }}
       renderItem={(marketplace) =>
         isAdmin(marketplace.membership) ? (
           <AdminCard marketplace={marketplace} />

@@ -35,3 +35,7 @@ export const SECTIONS = {
   },
   listings: { icon: 'parking', request: { list: 'listings' }, key: 'id', ItemCard: ListingCard },
 };
+
+/** How much waits for the viewer in a marketplace; nothing where they are not an admin. */
+export const workIn = (marketplace) =>
+  Object.values(SECTIONS).reduce((sum, { waiting }) => sum + (marketplace[waiting] ?? 0), 0);

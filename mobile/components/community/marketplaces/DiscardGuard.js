@@ -14,8 +14,9 @@ export default function DiscardGuard({ when }) {
       <ConfirmModal
         destructive
         writes={false}
-        title={t('community.form.discardTitle')}
-        confirmTitle={t('community.form.discard')}
+        title={t('common.discardQuestion')}
+        confirmTitle={t('common.discard')}
+        closeTitle={t('common.keepEditing')}
         onConfirm={() => navigation.dispatch(leaving)}
         onClose={() => setLeaving(null)}
       />

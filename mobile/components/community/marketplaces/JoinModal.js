@@ -18,14 +18,18 @@ export default function JoinModal({ marketplace, onClose }) {
   return (
     <Dialog
       title={marketplace.name}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
       footer={
-        <Button
-          title={t('community.membership.send')}
-          writes
-          busy={form.busy}
-          onPress={form.submit}
-        />
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button
+            title={t('community.membership.send')}
+            writes
+            busy={form.busy}
+            onPress={form.submit}
+          />
+        </>
       }
     >
       <FormField
@@ -35,7 +39,6 @@ export default function JoinModal({ marketplace, onClose }) {
         hint={t('community.membership.noteHint')}
         onSubmitEditing={form.submit}
       />
-      <ErrorNotice error={form.submitError} />
     </Dialog>
   );
 }

@@ -18,11 +18,16 @@ export default function EditProfileModal({ me: { displayName, phone }, onClose }
   return (
     <Dialog
       title={t('community.profile.edit')}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />}
+      footer={
+        <>
+          <ErrorNotice error={form.submitError} />
+          <Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />
+        </>
+      }
     >
       <ProfileFields form={form} />
-      <ErrorNotice error={form.submitError} />
     </Dialog>
   );
 }

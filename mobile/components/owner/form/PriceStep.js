@@ -18,7 +18,7 @@ const CANCELLATION_HOURS = [0, 2, 24, 48];
 
 export default function PriceStep({ form, values, marketplace }) {
   const { t } = useTranslation();
-  const { money } = useFormat();
+  const { money, price } = useFormat();
   const navigation = useNavigation();
   const { data: me } = useMeQuery();
   const priceOrePerHour = readField(values, 'priceOrePerHour');
@@ -30,7 +30,7 @@ export default function PriceStep({ form, values, marketplace }) {
 
   const prices = SUGGESTED_KRONER.map((kroner) => ({
     value: kroner * 100,
-    label: kroner ? money(kroner * 100) : t('common.free'),
+    label: price(kroner * 100),
   }));
   const notices = [...new Set([...CANCELLATION_HOURS, values.cancellationHours])].map((count) => ({
     value: count,

@@ -40,9 +40,15 @@ export default function SpaceForm({ draftKey, title, spaceId, firstStep, fresh, 
     form.setValue('photos', [...form.getValues('photos'), path]),
   );
 
+  function goToFault(faulty) {
+    goTo(faulty);
+    // The marketplace is chosen below the map, out of sight on a small phone.
+    if (faulty.name === 'place' && values.location) scrollRef.current?.scrollToEnd();
+  }
+
   function showFaults(faults) {
     const faulty = stepWith(Object.keys(faults));
-    if (faulty) goTo(faulty);
+    if (faulty) goToFault(faulty);
     return Boolean(faulty);
   }
 
@@ -76,10 +82,7 @@ export default function SpaceForm({ draftKey, title, spaceId, firstStep, fresh, 
   async function handleStepChange(target) {
     const passed = STEPS.slice(STEPS.indexOf(step), STEPS.indexOf(target));
     for (const earlier of passed) {
-      if (await form.trigger(earlier.fields, { shouldFocus: true })) continue;
-      // The marketplace is chosen below the map, out of sight on a small phone.
-      if (earlier.name === 'place' && values.location) scrollRef.current?.scrollToEnd();
-      return goTo(earlier);
+      if (!(await form.trigger(earlier.fields, { shouldFocus: true }))) return goToFault(earlier);
     }
     goTo(target);
   }

@@ -5,7 +5,7 @@ import Stack from '../../ui/Stack';
 import AwayModal from './AwayModal';
 import BlockDatesModal from './BlockDatesModal';
 import ExceptionList from './ExceptionList';
-import { datesText } from './datesText';
+import { datesText, periodText } from './datesText';
 
 /** Edits what departs from the weekly hours. `onChange` gets the one field that changed. */
 export default function Exceptions({ openPeriods, blockedDates, writes, onChange }) {
@@ -14,7 +14,7 @@ export default function Exceptions({ openPeriods, blockedDates, writes, onChange
   const handleClose = () => setAdding(null);
 
   const away = openPeriods.map((period) => ({
-    text: format.stay(period),
+    text: periodText(format, period),
     onRemove: () => onChange({ openPeriods: openPeriods.filter((other) => other !== period) }),
   }));
   const blocked = dateRuns(blockedDates).map((run) => ({
