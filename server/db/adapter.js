@@ -8,7 +8,7 @@ function camelCase(column) {
   return camelNames.get(column);
 }
 
-function camelRow(row) {
+export function camelRow(row) {
   const renamed = {};
   for (const column in row) renamed[camelCase(column)] = row[column];
   return renamed;

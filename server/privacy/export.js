@@ -1,4 +1,5 @@
 import { presentSelf } from '../accounts/present.js';
+import { camelRow } from '../db/adapter.js';
 import { photoPaths } from '../spaces/present.js';
 
 const STAY = `space_id, space_title, space_address, rules, start_at, end_at, status,
@@ -40,13 +41,19 @@ const SECTIONS = {
   blocks: 'select blocked_id, created_at from blocks where blocker_id = $1 order by seq',
 };
 
+// As JSON, instants stay text. Making a Date of each and printing it again holds up other requests.
+async function readSection(tx, statement, userId) {
+  const rows = await tx.query(`select to_json(entry) as entry from (${statement}) entry`, [userId]);
+  return rows.map(({ entry }) => camelRow(entry));
+}
+
 /** All that is stored of one user, as it stood at one moment. */
 export async function exportData(tx, userId, now) {
   await tx.query('set transaction isolation level repeatable read, read only');
   const user = await tx.one('select * from users where id = $1', [userId]);
   const data = { exportedAt: now, profile: presentSelf(user) };
   for (const [name, statement] of Object.entries(SECTIONS)) {
-    data[name] = await tx.query(statement, [userId]);
+    data[name] = await readSection(tx, statement, userId);
   }
   data.spaces = data.spaces.map(({ photoIds, ...space }) => ({
     ...space,
