@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSendReportMutation } from '../../store/safetyApi';
 import { showDone } from '../../utils/feedback';
-import Button from '../ui/Button';
 import ChipGroup from '../ui/ChipGroup';
 import Dialog from '../ui/Dialog';
-import ErrorNotice from '../ui/ErrorNotice';
 import Field from '../ui/Field';
 import FormField from '../ui/FormField';
 import Text from '../ui/Text';
+import SubmitFooter from './SubmitFooter';
 
 const formSchema = reportSchema.pick(['targetId', 'reason', 'text']);
 
@@ -33,17 +32,7 @@ export default function ReportModal({ targets, marketplaceId, onClose }) {
       title={t('community.report.title')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={form.submitError} />
-          <Button
-            title={t('community.report.send')}
-            writes
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitFooter form={form} title={t('community.report.send')} />}
     >
       <Field label={t('community.report.about')}>
         {targets.length === 1 ? (

@@ -2,10 +2,9 @@ import { joinSchema } from '@naboplass/domain/schemas/marketplace';
 import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useJoinMarketplaceMutation } from '../../../store/marketplacesApi';
-import Button from '../../ui/Button';
 import Dialog from '../../ui/Dialog';
-import ErrorNotice from '../../ui/ErrorNotice';
 import FormField from '../../ui/FormField';
+import SubmitFooter from '../SubmitFooter';
 
 export default function JoinModal({ marketplace, onClose }) {
   const { t } = useTranslation();
@@ -20,17 +19,7 @@ export default function JoinModal({ marketplace, onClose }) {
       title={marketplace.name}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={form.submitError} />
-          <Button
-            title={t('community.membership.send')}
-            writes
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
-      }
+      footer={<SubmitFooter form={form} title={t('community.membership.send')} />}
     >
       <FormField
         form={form}

@@ -7,15 +7,14 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSaveMarketplaceMutation } from '../../../store/marketplacesApi';
 import { showDone } from '../../../utils/feedback';
-import Button from '../../ui/Button';
 import ChipGroup from '../../ui/ChipGroup';
-import ErrorNotice from '../../ui/ErrorNotice';
 import Field from '../../ui/Field';
 import FormField from '../../ui/FormField';
 import Notice from '../../ui/Notice';
 import Screen from '../../ui/Screen';
 import Text from '../../ui/Text';
 import Toggle from '../../ui/Toggle';
+import SubmitFooter from '../SubmitFooter';
 import AreaFields from './AreaFields';
 import DiscardGuard from './DiscardGuard';
 
@@ -61,15 +60,10 @@ export default function MarketplaceForm({ marketplace, spaceAt }) {
       title={t(marketplace ? 'community.admin.settings' : 'community.form.title')}
       background="page"
       footer={
-        <>
-          <ErrorNotice error={form.submitError} />
-          <Button
-            title={t(marketplace ? 'common.save' : 'community.form.create')}
-            writes
-            busy={form.busy}
-            onPress={form.submit}
-          />
-        </>
+        <SubmitFooter
+          form={form}
+          title={t(marketplace ? 'common.save' : 'community.form.create')}
+        />
       }
     >
       <FormField

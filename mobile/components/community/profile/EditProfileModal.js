@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useUpdateMeMutation } from '../../../store/accountApi';
 import ProfileFields from '../../auth/ProfileFields';
-import Button from '../../ui/Button';
 import Dialog from '../../ui/Dialog';
-import ErrorNotice from '../../ui/ErrorNotice';
+import SubmitFooter from '../SubmitFooter';
 
 export default function EditProfileModal({ me: { displayName, phone }, onClose }) {
   const { t } = useTranslation();
@@ -20,12 +19,7 @@ export default function EditProfileModal({ me: { displayName, phone }, onClose }
       title={t('community.profile.edit')}
       isDirty={form.formState.isDirty}
       onClose={onClose}
-      footer={
-        <>
-          <ErrorNotice error={form.submitError} />
-          <Button title={t('common.save')} writes busy={form.busy} onPress={form.submit} />
-        </>
-      }
+      footer={<SubmitFooter form={form} title={t('common.save')} />}
     >
       <ProfileFields form={form} />
     </Dialog>
