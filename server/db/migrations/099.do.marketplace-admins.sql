@@ -1,0 +1,1 @@
+create index on memberships (marketplace_id) where role = 'admin';
