@@ -1,6 +1,6 @@
 // Sample data. The street names are Oslo's, but their courses are sketches and the house numbers
 // are spread evenly along them.
-import { planeAround } from '../../server/gazetteer/plane.js';
+import { planeAround } from '../../domain/plane.js';
 
 /** Name, postcode, and the latitude and longitude of each bend. */
 const STREETS = [

@@ -1,5 +1,5 @@
 import { OSLO_CENTRE } from '../../domain/geo.js';
-import { planeAround } from '../../server/gazetteer/plane.js';
+import { planeAround } from '../../domain/plane.js';
 
 /** The point so many metres north and east of Oslo's centre. */
 export const fromCentre = (northM, eastM = 0) =>

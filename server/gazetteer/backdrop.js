@@ -1,4 +1,5 @@
-import { planeAround, roundDegrees, sqlBox } from './plane.js';
+import { planeAround, roundDegrees } from '../../domain/plane.js';
+import { sqlBox } from './sqlBox.js';
 import { houseNumber } from './present.js';
 import { ADDRESSES_IN_BOX } from './reverse.js';
 

@@ -1,5 +1,6 @@
 import { distanceM } from '../../domain/geo.js';
-import { boundsAround, sqlBox } from './plane.js';
+import { boundsAround } from '../../domain/plane.js';
+import { sqlBox } from './sqlBox.js';
 import { presentAddress, presentPlace } from './present.js';
 
 const ADDRESS_REACH_M = 150;

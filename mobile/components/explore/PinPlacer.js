@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Map from '../../platform/Map';
 import { radii } from '../../theme';
-import { boundsAround } from '../../utils/bounds';
+import { boundsAround } from '@naboplass/domain/plane';
 import Notice from '../ui/Notice';
 import MapBoundary from './map/MapBoundary';
 import Reticle from './map/Reticle';

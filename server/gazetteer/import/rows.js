@@ -1,6 +1,6 @@
 // Turns the fields of one row, in either format, into an address.
 import proj4 from 'proj4';
-import { roundDegrees } from '../plane.js';
+import { roundDegrees } from '../../../domain/plane.js';
 
 const MAX_NAME_LENGTH = 100;
 const SMALL_WORDS = new Set(['i', 'på', 'og', 'ved']);

@@ -1,5 +1,6 @@
 // A street's course, guessed from the houses along it. It is for a backdrop, not for driving.
-import { planeAround, sqlBox } from '../plane.js';
+import { planeAround } from '../../../domain/plane.js';
+import { sqlBox } from '../sqlBox.js';
 
 const STRETCH_M = 90;
 const MOST_STRETCHES = 40;

@@ -1,4 +1,4 @@
-import { planeAround } from '../plane.js';
+import { planeAround } from '../../../domain/plane.js';
 import { COST, TRUSTED_BELOW, WORST_BEHIND_BEST } from './costs.js';
 import { createLocator } from './locality.js';
 import { readingsOf } from './readings.js';

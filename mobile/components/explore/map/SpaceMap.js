@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Map from '../../../platform/Map';
 import MapMarker from '../../../platform/MapMarker';
 import { radii } from '../../../theme';
-import { boundsAround } from '../../../utils/bounds';
+import { boundsAround } from '@naboplass/domain/plane';
 import MapBoundary from './MapBoundary';
 import PricePin from './PricePin';
 

@@ -1,7 +1,7 @@
 import { OSLO_CENTRE, distanceM } from '@naboplass/domain/geo';
 import { useEffect, useRef, useState } from 'react';
 import { useLatest } from '../../../hooks/useLatest';
-import { boundsAround, boundsOf, isInside } from '../../../utils/bounds';
+import { boundsAround, boundsOf, isInside } from '@naboplass/domain/plane';
 
 const NEIGHBOURHOOD_M = 350;
 const FRAMED_SPACES = 6;
