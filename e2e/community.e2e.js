@@ -27,7 +27,8 @@ testInBothLanguages(
     await world.space(admin, { marketplaceId: id });
     await world.marketplace(admin, { name: 'Grünerløkka nabolag', radiusKm: 2 });
 
-    const page = await open(await world.driver('Rolf Ruud'), '/marketplaces');
+    const resident = await world.driver('Rolf Ruud');
+    const page = await open(resident, '/marketplaces');
     await expectText(page, t('community.marketplace.members', { count: 1 }));
     await inspect(page, 'marketplaces');
     await page.getByLabel(t('community.list.search')).fill('solsiden');
@@ -44,6 +45,7 @@ testInBothLanguages(
     await expectText(page, t('community.membership.waiting'));
     await expect(page.getByText(SPACE)).toHaveCount(0);
     await inspect(page, 'marketplace-pending');
+    await expectText(await open(resident, '/admin'), t('community.membership.status.pending'));
 
     const adminPage = await open(admin, '/profile');
     await pressRow(adminPage, `${t('community.admin.entry')} 1`);

@@ -28,7 +28,7 @@ const coordinate = (field, other) =>
 
 export const marketplaceFilterSchema = record({
   q: name(),
-  scope: oneOf(['mine', 'admin']),
+  scope: oneOf(['mine', 'mine_or_pending', 'admin']),
   lat: coordinate('lat', 'lon'),
   lon: coordinate('lon', 'lat'),
   covers: flag(),

@@ -15,7 +15,7 @@ export const {
   useLeaveMarketplaceMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    /** Takes `{q?, scope?: 'mine'|'admin', lat?, lon?, covers?}`. */
+    /** Takes `{q?, scope?, lat?, lon?, covers?}`. */
     marketplaces: build.infiniteQuery({
       ...paged((params) => ({ url: '/api/marketplaces', params })),
       providesTags: ['Marketplace'],

@@ -29,33 +29,40 @@ const DISTANCE_M = `2 * ${EARTH_RADIUS_M} * asin(least(${CHORD} / 2, 1))`;
 const COVERS = `box_around(m.lat, m.lon, m.radius_km) @> on_sphere($2, $3)
   and ${DISTANCE_M} <= m.radius_km * 1000`;
 
+const SCOPES = {
+  all: 'true',
+  mine: "ms.status = 'approved'",
+  mine_or_pending: "ms.status in ('approved', 'pending')",
+  admin: "ms.status = 'approved' and ms.role = 'admin'",
+};
+
 const NEAREST_FIRST = { rank: CHORD, type: 'float8', kind: 'number' };
 const BY_NAME = { rank: 'm.folded_name', type: 'text', kind: 'text' };
 
 // An index gives the nearest first only when nothing else is ordered by, so ties are cut afterwards.
-const listSql = ({ rank, type }) => `
+const listSql = ({ rank, type }, scope) => `
   with page as (
     select m.id, ${rank} as rank from ${WITH_MEMBERSHIP}
     where not m.closed
       and strpos(m.folded_name, fold_marketplace_name($4)) > 0
-      and ($5::text is null or (ms.status = 'approved' and ($5 = 'mine' or ms.role = 'admin')))
-      and (not $6 or ${COVERS})
-      and ($8::${type} is null or (${rank}, m.id) > ($8, $9::uuid))
+      and ${SCOPES[scope]}
+      and (not $5 or ${COVERS})
+      and ($7::${type} is null or (${rank}, m.id) > ($7, $8::uuid))
     order by rank
-    fetch first ($7) rows with ties
+    fetch first ($6) rows with ties
   )
   select ${COLUMNS}, page.rank, case when $2 is not null then ${DISTANCE_M} end as distance_m
   from ${WITH_MEMBERSHIP} join page on page.id = m.id
   order by page.rank, m.id
-  limit $7`;
+  limit $6`;
 
 export function listMarketplaces(db, viewerId, query) {
   const filter = parse(marketplaceFilterSchema, query);
-  const { lat = null, lon = null, q = '', scope = null, covers = false } = filter;
+  const { lat = null, lon = null, q = '', scope = 'all', covers = false } = filter;
   const order = lat === null ? BY_NAME : NEAREST_FIRST;
   return listPage(query, {
     key: { rank: order.kind, id: 'id' },
-    fetch: (...page) => db.query(listSql(order), [viewerId, lat, lon, q, scope, covers, ...page]),
+    fetch: (...page) => db.query(listSql(order, scope), [viewerId, lat, lon, q, covers, ...page]),
     present: presentMarketplace,
   });
 }

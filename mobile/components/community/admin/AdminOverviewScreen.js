@@ -17,7 +17,7 @@ const busiestFirst = (data) => ({
 /** All of the user's marketplaces, since Explore's button brings plain members here too. */
 export default function AdminOverviewScreen({ navigation }) {
   const { t } = useTranslation();
-  const query = useMarketplacesInfiniteQuery({ scope: 'mine' });
+  const query = useMarketplacesInfiniteQuery({ scope: 'mine_or_pending' });
   useRefetchOnReturn(query);
   return (
     <ListScreen
