@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
@@ -79,6 +80,17 @@ test('a new account gets the language of the page, and signs in however its addr
     };
     assert.equal((await me(await trip.token('authorize', retyped))).body.id, body.id);
   }
+});
+
+test('an address stored with its å in two parts signs in after the upgrade, and takes no other', async () => {
+  const lone = await account('åse'.normalize('NFD'));
+  await account('pål'.normalize('NFD'));
+  const twin = await account('pål');
+  const { id: twinId } = (await me(await trip.token('authorize', twin))).body;
+  const migration = new URL('../db/migrations/100.do.composed-emails.sql', import.meta.url);
+  await db.script(await readFile(migration, 'utf8'));
+  assert.equal((await me(await trip.token('authorize', lone))).body.email, 'åse@example.no');
+  assert.equal((await me(await trip.token('authorize', twin))).body.id, twinId);
 });
 
 test('a code returns with the state, and works once, with its own verifier and redirect', async () => {
