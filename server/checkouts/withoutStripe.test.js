@@ -14,8 +14,8 @@ const owner = await world.owner();
 /** A driver's client for a second server on the same database, with another Stripe client. */
 async function throughServerWith(t, stripe, driver) {
   const product = createProduct({ ...world.product, stripe });
-  const httpServer = await listen(0, '127.0.0.1');
-  product.attach(httpServer);
+  const { httpServer, app } = await listen(0, '127.0.0.1');
+  product.attach({ httpServer, app });
   t.after(() => {
     drain(httpServer, 0);
     return product.close();
@@ -41,7 +41,7 @@ test('when Stripe never answers, a request waits for one timeout and no more', a
   const checkout = await world.checkout(driver, await world.space(owner), MORNING);
   const order = await world.order(driver, await world.space(owner), MORNING);
 
-  const silent = await listen(0, '127.0.0.1');
+  const { httpServer: silent } = await listen(0, '127.0.0.1');
   t.after(() => silent.close().closeAllConnections());
   const address = { host: '127.0.0.1', port: silent.address().port, protocol: 'http' };
   const client = await throughServerWith(t, createStripeClient('sk_test_silent', address), driver);
