@@ -38,8 +38,8 @@ export function badgeRoutes({ db, clock }) {
       const fetch = (limit, before) =>
         db.query(
           `select c.*, b.status, b.space_title, b.start_at, b.end_at from ${UNSEEN_CHANGES}
-           and ($3::bigint is null or c.seq < $3) order by c.seq desc limit $2`,
-          [req.user.id, limit, before],
+           and c.seq < $3 order by c.seq desc limit $2`,
+          [req.user.id, limit, before ?? Number.MAX_SAFE_INTEGER],
         );
       res.json(
         await listPage(req.query, { key: { seq: 'integer' }, fetch, present: presentChange }),

@@ -37,15 +37,15 @@ export async function readConversation(db, userId, conversationId) {
 export const listConversations = (db, userId, limit, before) =>
   db.query(
     describe(`select * from conversation_sides
-      where user_id = $1 and ($3::bigint is null or activity < $3) order by activity desc limit $2`),
-    [userId, limit, before],
+      where user_id = $1 and activity < $3::bigint order by activity desc limit $2`),
+    [userId, limit, before ?? Number.MAX_SAFE_INTEGER],
   );
 
 export const messagesBefore = (db, conversationId, limit, seq) =>
   db.query(
-    `select * from messages where conversation_id = $1 and ($3::bigint is null or seq < $3)
+    `select * from messages where conversation_id = $1 and seq < $3::bigint
      order by seq desc limit $2`,
-    [conversationId, limit, seq],
+    [conversationId, limit, seq ?? Number.MAX_SAFE_INTEGER],
   );
 
 export const messagesAfter = (db, conversationId, limit, seq) =>

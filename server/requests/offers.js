@@ -42,7 +42,7 @@ export function listOffers(db, viewerId, { role, status, requestId, now, limit, 
   const source = role === 'driver' && status ? 'waiting_offers($1, $2)' : 'offers';
   const page = `select * from ${source} o
     where ${mine} = $1 and ($2::timestamptz is null or (status = 'sent' and expires_at > $2))
-      and ($3::uuid is null or request_id = $3) and ($5::bigint is null or seq < $5)
+      and ($3::uuid is null or request_id = $3) and seq < $5
       and not exists (select from blocked_pairs where user_id = $1 and other_id = o.${theirs})
     order by seq desc limit $4`;
   return db.query(describe(page), [
@@ -50,7 +50,7 @@ export function listOffers(db, viewerId, { role, status, requestId, now, limit, 
     status ? now : null,
     requestId ?? null,
     limit,
-    before,
+    before ?? Number.MAX_SAFE_INTEGER,
   ]);
 }
 

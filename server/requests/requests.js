@@ -55,9 +55,9 @@ export async function visibleRequest(db, viewerId, requestId) {
 export const listOwnRequests = (db, driverId, limit, before) =>
   db.query(
     `${describe(`select * from parking_requests
-       where driver_id = $1 and ($3::bigint is null or seq < $3) order by seq desc limit $2`)}
+       where driver_id = $1 and seq < $3 order by seq desc limit $2`)}
      order by r.seq desc`,
-    [driverId, limit, before],
+    [driverId, limit, before ?? Number.MAX_SAFE_INTEGER],
   );
 
 // The index alone finds the requests near any of the owner's spaces. OFFSET 0 keeps their rows and
