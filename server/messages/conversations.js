@@ -11,6 +11,7 @@ export async function ownSide(db, userId, conversationId) {
 }
 
 // The page is cut first, so that the joins cost the same however many conversations there are.
+// OFFSET 0 keeps the last message a look-up, where a kept plan would read the whole conversation.
 const describe = (sides) => `
   select c.*, ${personJson('u')} as other, b.id as booking_id, o.id as offer_id,
     coalesce(b.space_title, (
@@ -26,7 +27,9 @@ const describe = (sides) => `
   ) b on true
   left join offers o on o.conversation_id = c.id
   left join parking_requests r on r.id = o.request_id
-  left join messages m on m.conversation_id = c.id and m.seq = c.last_seq
+  left join lateral (
+    select * from messages where conversation_id = c.id and seq = c.last_seq offset 0
+  ) m on true
   order by c.activity desc`;
 
 export async function readConversation(db, userId, conversationId) {
