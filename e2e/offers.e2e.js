@@ -130,3 +130,26 @@ testInBothLanguages(
     );
   },
 );
+
+testInBothLanguages(
+  'a hold that ends with its withdrawn offer says so',
+  async ({ world, open, t }) => {
+    const [owner, driver] = [await world.owner(), await world.driver()];
+    const space = await world.space(owner);
+    const { id } = await sendOffer(owner, await requestParking(driver), space);
+    const { quoteVersion } = await driver.get(`/api/offers/${id}`);
+    const checkout = await driver.post('/api/checkouts', {
+      offerId: id,
+      quoteVersion,
+      acceptTerms: true,
+    });
+    await owner.post(`/api/offers/${id}/withdraw`, {});
+    await world.product.sweep.settle();
+
+    const page = await open(driver, `/checkouts/${checkout.id}`);
+    await expectText(page, t('bookings.checkout.offerEndedTitle'));
+    await inspect(page, 'checkout-offer-ended');
+    await press(page, t('bookings.checkout.toRequests'));
+    await expect(page).toHaveURL(/\/requests$/);
+  },
+);

@@ -81,6 +81,9 @@ export default {
       endedTitle: 'The space is no longer held',
       ended: 'Nothing was charged. If it is still available, you can book it again.',
       startAgain: 'Start again',
+      offerEndedTitle: 'The offer no longer stands',
+      offerEnded: 'It was withdrawn, or the request has closed. Your card was not charged.',
+      toRequests: 'See your requests',
       refundedTitle: 'The space could not be booked',
       refunded:
         'It was no longer available when the payment arrived. You get everything back: {{amount}}.',

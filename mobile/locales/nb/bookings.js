@@ -80,6 +80,10 @@ export default {
       endedTitle: 'Plassen er ikke holdt av lenger',
       ended: 'Ingenting er trukket. Er den fortsatt ledig, kan du bestille på nytt.',
       startAgain: 'Bestill på nytt',
+      offerEndedTitle: 'Tilbudet gjelder ikke lenger',
+      offerEnded:
+        'Det ble trukket tilbake, eller forespørselen er avsluttet. Kortet ditt er ikke belastet.',
+      toRequests: 'Se forespørslene dine',
       refundedTitle: 'Plassen kunne ikke bestilles',
       refunded: 'Den var ikke lenger ledig da betalingen kom. Du får tilbake alt: {{amount}}.',
     },

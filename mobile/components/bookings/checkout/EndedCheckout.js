@@ -23,6 +23,20 @@ export default function EndedCheckout({ checkout: { space, start, end, totalOre,
       </EmptyState>
     );
   }
+  if (endReason === 'offer_ended') {
+    return (
+      <EmptyState
+        icon="tag-off-outline"
+        title={t('bookings.checkout.offerEndedTitle')}
+        message={t('bookings.checkout.offerEnded')}
+      >
+        <Button
+          title={t('bookings.checkout.toRequests')}
+          onPress={() => navigation.replace('MyRequests')}
+        />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon="timer-off-outline"
