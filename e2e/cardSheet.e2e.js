@@ -1,6 +1,6 @@
 import { formatOre } from '../domain/format.js';
 import { stay } from '../testing/world.js';
-import { expect, expectText, press, test, testInBothLanguages } from './support/fixtures.js';
+import { expect, expectText, press, testInBothLanguages } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
 async function openCheckout(world, open) {
@@ -60,26 +60,25 @@ function playStripeJs() {
   });
 }
 
-test('with real keys the Payment Element takes another card after a decline', async ({
-  world,
-  open,
-  t,
-}) => {
-  const page = await openCheckout(world, open);
-  await page.addInitScript(playStripeJs);
-  await page.route('**/config', (route) =>
-    route.fulfill({ json: { payments: 'stripe', stripePublishableKey: 'pk_test_1' } }),
-  );
-  await page.reload();
-  const amount = formatOre(6600, 'en');
-  await press(page, t('bookings.checkout.pay', { amount }));
+testInBothLanguages(
+  'with real keys the Payment Element takes another card after a decline',
+  async ({ world, open, t, language }) => {
+    const page = await openCheckout(world, open);
+    await page.addInitScript(playStripeJs);
+    await page.route('**/config', (route) =>
+      route.fulfill({ json: { payments: 'stripe', stripePublishableKey: 'pk_test_1' } }),
+    );
+    await page.reload();
+    const amount = formatOre(6600, language);
+    await press(page, t('bookings.checkout.pay', { amount }));
 
-  const dialog = page.getByRole('dialog');
-  await expectText(dialog, 'Card fields');
-  await press(dialog, t('money.card.pay', { amount }));
-  await expectText(dialog, 'Not enough funds');
-  await inspect(page, 'payment-element');
-  await press(dialog, t('money.card.pay', { amount }));
-  await expect(page).toHaveURL(/\/bookings\/\w/);
-  expect((await world.money()).chargedOre).toBe(6600);
-});
+    const dialog = page.getByRole('dialog');
+    await expectText(dialog, 'Card fields');
+    await press(dialog, t('money.card.pay', { amount }));
+    await expectText(dialog, 'Not enough funds');
+    await inspect(page, 'payment-element');
+    await press(dialog, t('money.card.pay', { amount }));
+    await expect(page).toHaveURL(/\/bookings\/\w/);
+    expect((await world.money()).chargedOre).toBe(6600);
+  },
+);

@@ -223,22 +223,20 @@ test('a returning driver sees spaces after one request, and has paid after five 
   expect(items).toMatchObject([{ status: 'confirmed', totalOre: 4400 }]);
 });
 
-test('a failed search says so, and Retry brings the spaces', async ({
-  world,
-  open,
-  allowFault,
-  t,
-}) => {
-  allowFault(/429/);
-  await listSpaces(world, [{ title: 'Garasjeplass' }]);
-  const refuse = (route) =>
-    route.fulfill({ status: 429, json: { error: { code: 'rate_limited' } } });
-  const page = await openPrepared(open, await world.driver(), (blank) =>
-    blank.route(isSearch, refuse),
-  );
-  await expectText(page, t('errors.rate_limited'));
-  await inspect(page, 'explore-failed');
-  await page.unroute(isSearch);
-  await press(page, t('common.retry'));
-  await expect(cardOf(page, 'Garasjeplass')).toBeVisible();
-});
+testInBothLanguages(
+  'a failed search says so, and Retry brings the spaces',
+  async ({ world, open, allowFault, t }) => {
+    allowFault(/429/);
+    await listSpaces(world, [{ title: 'Garasjeplass' }]);
+    const refuse = (route) =>
+      route.fulfill({ status: 429, json: { error: { code: 'rate_limited' } } });
+    const page = await openPrepared(open, await world.driver(), (blank) =>
+      blank.route(isSearch, refuse),
+    );
+    await expectText(page, t('errors.rate_limited'));
+    await inspect(page, 'explore-failed');
+    await page.unroute(isSearch);
+    await press(page, t('common.retry'));
+    await expect(cardOf(page, 'Garasjeplass')).toBeVisible();
+  },
+);

@@ -8,7 +8,7 @@ import {
   markersOf,
   openPrepared,
 } from './support/explore.js';
-import { expect, expectText, press, test } from './support/fixtures.js';
+import { expect, expectText, press, test, testInBothLanguages } from './support/fixtures.js';
 import { inspect } from './support/inspect.js';
 
 test('300 spaces in view are clustered and capped, and the list holds them all', async ({
@@ -76,26 +76,29 @@ test('pins and cards stay in step, and a title stays text', async ({ world, open
   await expect(page.getByRole('button', { name: t('explore.results.collapse') })).toBeVisible();
 });
 
-test('a failed map still leads to a booking', async ({ world, open, allowFault, t }) => {
-  allowFault(/No canvas/);
-  await listSpaces(world, [{ title: 'Garasjeplass' }]);
-  const breakMap = () => {
-    const { getContext } = HTMLCanvasElement.prototype;
-    HTMLCanvasElement.prototype.getContext = function (...args) {
-      if (this.closest('.leaflet-container')) throw new Error('No canvas');
-      return getContext.apply(this, args);
+testInBothLanguages(
+  'a failed map still leads to a booking',
+  async ({ world, open, allowFault, t }) => {
+    allowFault(/No canvas/);
+    await listSpaces(world, [{ title: 'Garasjeplass' }]);
+    const breakMap = () => {
+      const { getContext } = HTMLCanvasElement.prototype;
+      HTMLCanvasElement.prototype.getContext = function (...args) {
+        if (this.closest('.leaflet-container')) throw new Error('No canvas');
+        return getContext.apply(this, args);
+      };
     };
-  };
-  const page = await openPrepared(open, await world.driver(), (blank) =>
-    blank.addInitScript(breakMap),
-  );
-  await expect(cardOf(page, 'Garasjeplass')).toBeVisible();
-  await expect(page.locator('.leaflet-container')).toHaveCount(0);
-  await inspect(page, 'no-map');
-  await cardOf(page, 'Garasjeplass').click();
-  await press(page, t('explore.space.book'));
-  await confirmAndPay(page, t);
-});
+    const page = await openPrepared(open, await world.driver(), (blank) =>
+      blank.addInitScript(breakMap),
+    );
+    await expect(cardOf(page, 'Garasjeplass')).toBeVisible();
+    await expect(page.locator('.leaflet-container')).toHaveCount(0);
+    await inspect(page, 'no-map');
+    await cardOf(page, 'Garasjeplass').click();
+    await press(page, t('explore.space.book'));
+    await confirmAndPay(page, t);
+  },
+);
 
 test('the operator’s tiles are shown with their credit, and our own map when they fail', async ({
   world,
