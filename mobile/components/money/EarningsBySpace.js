@@ -20,6 +20,7 @@ export default function EarningsBySpace({ query, onSelect }) {
           <Row
             key={space.spaceId}
             label={space.title}
+            labelWraps
             value={format.money(space.earnedOre)}
             onPress={() => onSelect(space)}
             last={index === spaces.length - 1}

@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import Stack from '../ui/Stack';
 import Text from '../ui/Text';
 
-/** A card's title with an amount, which goes under it when there is no room beside it. */
+/** A card's title with an amount, which goes under it when large text leaves no room beside it. */
 export default function PriceHeading({ title, ore, color = ore ? 'brand' : 'success' }) {
   const format = useFormat();
   return (
@@ -21,6 +21,6 @@ export default function PriceHeading({ title, ore, color = ore ? 'brand' : 'succ
 
 const styles = StyleSheet.create({
   line: { columnGap: spacing.sm },
-  title: { maxWidth: '100%' },
+  title: { flexGrow: 1, flexBasis: '60%' },
   amount: { marginLeft: 'auto' },
 });

@@ -4,10 +4,14 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** Icon, label and `value` or `children` on the right. `last` drops the hairline under it. */
+/**
+ * Icon, label and `value` or `children` on the right. `labelWraps` keeps a short value beside a
+ * long label, and `last` drops the hairline under the row.
+ */
 export default function Row({
   icon,
   label,
+  labelWraps,
   detail,
   value,
   valueColor,
@@ -28,7 +32,7 @@ export default function Row({
             <Text
               variant="row"
               color={destructive ? 'destructive' : plainColor}
-              style={styles.label}
+              style={labelWraps ? styles.wrappingLabel : styles.label}
             >
               {label}
             </Text>
@@ -62,5 +66,6 @@ const styles = StyleSheet.create({
   // A value that does not fit beside its label goes under it.
   line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   label: { maxWidth: '100%' },
+  wrappingLabel: { flexGrow: 1, flexBasis: '60%' },
   value: { maxWidth: '100%', marginLeft: 'auto', textAlign: 'right' },
 });
