@@ -41,7 +41,9 @@ test('a private marketplace shows its name and area alone until an admin approve
   assert.deepEqual(Object.keys(await resident.get(path)), outside);
   assert.equal((await admin.get(path)).pendingCount, 1);
   assert.deepEqual(await allNames(resident, { scope: 'mine' }), []);
-  assert.deepEqual(await allNames(resident, { scope: 'mine_or_pending' }), [(await admin.get(path)).name]);
+  assert.deepEqual(await allNames(resident, { scope: 'mine_or_pending' }), [
+    (await admin.get(path)).name,
+  ]);
   const { items } = await admin.get(`${path}/members`, { status: 'pending' });
   assert.deepEqual(
     items.map(({ note, user }) => [note, user.displayName]),
