@@ -1,14 +1,15 @@
 import { allowedActions } from '../../domain/booking.js';
+import { cancellationRefundOre } from '../../domain/refund.js';
 import { Refusal, found } from '../../domain/refusal.js';
 import { cancelSchema, claimSchema } from '../../domain/schemas/booking.js';
 import { parse } from '../../domain/schemas/fields.js';
-import { refundIfCancelled, roleIn } from './present.js';
+import { roleIn } from './present.js';
 import { lockBooking, ownBooking } from './queries.js';
 
 /** What the parties can do to a booking, as `{name: async (userId, bookingId, body)}`. */
 export function createActions({ db, clock }, life, claims) {
   function cancel(tx, booking, event, { expectedRefundOre }) {
-    const refundOre = refundIfCancelled(booking, event.actor, event.at);
+    const refundOre = cancellationRefundOre(booking, event.actor, event.at);
     if ((expectedRefundOre ?? refundOre) !== refundOre) {
       throw new Refusal('refund_changed', 'the refund is not the one shown', { refundOre });
     }

@@ -1,6 +1,6 @@
 // Every change of a booking's status, with what follows from it. Callers hold the booking's lock.
 import { LIVE_STATUSES, findTransition, nextTimedChange } from '../../domain/booking.js';
-import { cancellationRefundOre } from '../../domain/refund.js';
+import { keptRentOre } from '../../domain/refund.js';
 import { insertRow, updateRow } from '../db/columns.js';
 import { lockPayment } from '../payments/books.js';
 import { reviewRent, scheduleRent } from '../payments/rent.js';
@@ -47,10 +47,10 @@ export function createLife({ db, clock, sweep, messages, notifications, payments
   }
 
   async function refundOnEnding(tx, booking, { action, actor, at }) {
-    const amountOre = cancellationRefundOre(booking, actor, at);
-    const reason = amountOre < booking.totalOre ? 'late_cancellation' : REFUND_REASONS[action];
+    const keepOre = keptRentOre(booking, actor, at);
+    const reason = keepOre > 0 ? 'late_cancellation' : REFUND_REASONS[action];
     const atOnce = actor !== 'system';
-    await payments.oweRefund(tx, await paymentIdOf(tx, booking.id), { amountOre, reason, atOnce });
+    await payments.oweRefund(tx, await paymentIdOf(tx, booking.id), { keepOre, reason, atOnce });
   }
 
   /** Makes one of the transitions in domain/booking.js, and gives the booking after it. */

@@ -8,10 +8,6 @@ import { photoPaths } from '../spaces/present.js';
 
 export const roleIn = (booking, userId) => (booking.driverId === userId ? 'driver' : 'owner');
 
-/** The rule's refund, less what the operator or the driver's bank has already given back. */
-export const refundIfCancelled = (booking, role, now) =>
-  Math.min(cancellationRefundOre(booking, role, now), booking.refundableOre);
-
 const presentStay = (booking) => ({
   start: booking.start,
   end: booking.end,
@@ -55,7 +51,7 @@ function choices(booking, role, now) {
   if (booking.payment && role === 'driver') actions.push('receipt');
   return {
     actions,
-    cancelRefundOre: actions.includes('cancel') ? refundIfCancelled(booking, role, now) : null,
+    cancelRefundOre: actions.includes('cancel') ? cancellationRefundOre(booking, role, now) : null,
     freeCancelUntil: new Date(freeCancelUntil(booking)),
     answerBy: booking.status === 'pending' ? booking.dueAt : null,
   };

@@ -176,6 +176,28 @@ test('a refund made at Stripe is recorded, and nothing is refunded beyond the ch
   assert.deepEqual((await atStripe()).refunds, [1000, 5600]);
 });
 
+for (const [givenOre, refundOre, rentOre] of [
+  [200, 400, 6000],
+  [600, 0, 6000],
+  [1000, 0, 5600],
+]) {
+  test(`a late cancellation after ${givenOre} øre back at Stripe takes nothing from the rent`, async () => {
+    await refundInDashboard(givenOre);
+    await world.setClock(LATE);
+    const { cancelRefundOre } = await driver.get(`/api/bookings/${booking.id}`);
+    await cancel();
+    await world.setClock(RENT_DUE);
+    assert.deepEqual(
+      { cancelRefundOre, ...(await atStripe()) },
+      {
+        cancelRefundOre: refundOre,
+        refunds: [givenOre, refundOre].filter(Boolean),
+        transfers: [rentOre],
+      },
+    );
+  });
+}
+
 test('a refund repeated at Stripe counts once, though the first one’s failure is unheard of', async () => {
   const { id } = await refundInDashboard(3300);
   await product.sweep.settle();

@@ -60,13 +60,14 @@ export function createRefunds(services, outcomes) {
   });
 
   /**
-   * Promises the driver `amountOre`, or all that is left, and never more than that. With
-   * `atOnce` the first attempt follows the commit, and the caller waits for it.
+   * Promises the driver `amountOre`, or all that is left above `keepOre`, and never more than that.
+   * With `atOnce` the first attempt follows the commit, and the caller waits for it.
    */
-  return async function oweRefund(tx, paymentId, { amountOre = Infinity, reason, atOnce }) {
+  return async function oweRefund(tx, paymentId, terms) {
+    const { amountOre = Infinity, keepOre = 0, reason, atOnce } = terms;
     const now = clock.now();
     await lockPayment(tx, paymentId);
-    const owedOre = Math.min(amountOre, (await standingOf(tx, paymentId)).keptOre);
+    const owedOre = Math.min(amountOre, (await standingOf(tx, paymentId)).keptOre - keepOre);
     if (owedOre > 0) {
       const timing = atOnce ? leased(now) : { dueAt: now };
       const row = { paymentId, amountOre: owedOre, reason, createdAt: now, ...timing };
