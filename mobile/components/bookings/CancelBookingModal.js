@@ -8,12 +8,7 @@ import Dialog from '../ui/Dialog';
 import FigureStrip from '../ui/FigureStrip';
 import QueryStatus from '../ui/QueryStatus';
 import Text from '../ui/Text';
-
-function outcomeKey({ role, totalOre }, refundOre) {
-  if (role === 'owner') return totalOre ? 'driverGets' : 'driverTold';
-  if (!totalOre) return 'ownerTold';
-  return refundOre === totalOre ? 'inFull' : 'feeOnly';
-}
+import { cancelOutcome } from './cancelOutcome';
 
 /** Shows the exact refund. If that has changed by the time it is confirmed, it asks again. */
 export default function CancelBookingModal({ bookingId, onClose }) {
@@ -66,7 +61,7 @@ export default function CancelBookingModal({ bookingId, onClose }) {
           ]}
         />
       )}
-      <Text>{t(`bookings.cancel.${outcomeKey(booking, refundOre)}`, amounts)}</Text>
+      <Text>{t(`bookings.cancel.${cancelOutcome(booking, refundOre)}`, amounts)}</Text>
     </ConfirmModal>
   );
 }

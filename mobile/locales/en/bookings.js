@@ -172,6 +172,7 @@ export default {
       inFull: 'You get everything back, {{amount}}, to the card that you paid with.',
       feeOnly:
         'The deadline passed on {{deadline}}. You get the fee back, {{amount}}, and the owner keeps the rent.',
+      remainder: 'Money from this payment has already gone back, so the refund now is {{amount}}.',
       ownerTold: 'The owner is told, and the space becomes available to others.',
       driverGets: 'The driver is told, and gets everything back: {{amount}}.',
       driverTold: 'The driver is told.',

@@ -171,6 +171,8 @@ export default {
       inFull: 'Du får tilbake alt, {{amount}}, til kortet du betalte med.',
       feeOnly:
         'Fristen gikk ut {{deadline}}. Du får tilbake gebyret, {{amount}}, og utleier beholder leien.',
+      remainder:
+        'Penger fra denne betalingen er allerede betalt tilbake, så refusjonen blir nå {{amount}}.',
       ownerTold: 'Utleier får beskjed, og plassen blir ledig for andre.',
       driverGets: 'Sjåføren får beskjed og får tilbake alt: {{amount}}.',
       driverTold: 'Sjåføren får beskjed.',
