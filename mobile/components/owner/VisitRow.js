@@ -34,7 +34,7 @@ export default function VisitRow({ visit, pill, onPress }) {
           {opens && <Icon name="chevron-right" color="outline" />}
         </Stack>
         <Text variant="caption">{format.stay(visit)}</Text>
-        <Stack row wrap gap="xs">
+        <Stack row wrap gap="xs" style={styles.pills}>
           {pill ?? <StatusPill tone={TONES[status]} text={t(`owner.visit.statuses.${status}`)} />}
           {vehicle && (
             <StatusPill
@@ -58,4 +58,5 @@ export default function VisitRow({ visit, pill, onPress }) {
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touch, flexDirection: 'row', gap: spacing.field },
   name: { flexShrink: 1 },
+  pills: { marginTop: spacing.xs },
 });
