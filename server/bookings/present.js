@@ -92,6 +92,7 @@ export function presentBooking(booking, viewerId, now) {
     vehicle: { lengthCm: booking.lengthCm, heightCm: booking.heightCm },
     ...privateDetails(booking, role, now),
     payment: payment && presentPayment(payment),
+    refundableOre: booking.refundableOre,
     money: payment ? moneyLines(payment, role) : [],
     claim: claim && presentClaim(claim),
     timeline: booking.timeline.map((event) => ({ ...event, at: new Date(event.at) })),

@@ -24,9 +24,7 @@ const detailed = (source) => `
   join spaces s on s.id = b.space_id`;
 
 function readDetailed(row) {
-  const { payment } = row;
-  const isWithUs = payment !== null && !payment.disputes.some(({ status }) => status === 'lost');
-  const refundableOre = isWithUs ? Math.max(0, payment.amountOre - payment.promisedOre) : 0;
+  const refundableOre = row.payment?.refundableOre ?? 0;
   return { ...withStay(row), refundableOre, isRefundable: refundableOre > 0 };
 }
 

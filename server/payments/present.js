@@ -1,10 +1,10 @@
-import { promisedOre } from './books.js';
+import { refundableOre } from './books.js';
 
 /** SQL for all that is shown of the `payments` row under this alias. */
 export const paymentJson = (p) => `json_build_object(
   'id', ${p}.id, 'bookingId', ${p}.booking_id, 'processorIntentId', ${p}.processor_intent_id,
   'amountOre', ${p}.amount_ore, 'refundedOre', ${p}.refunded_ore, 'status', ${p}.status,
-  'paidAt', ${p}.paid_at, 'promisedOre', ${promisedOre(p)},
+  'paidAt', ${p}.paid_at, 'refundableOre', ${refundableOre(p)},
   'refunds', array(
     select json_build_object('id', id, 'amountOre', amount_ore, 'status', status,
       'reason', reason, 'at', coalesce(settled_at, created_at))

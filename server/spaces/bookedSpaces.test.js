@@ -164,6 +164,7 @@ test('the calendar is the owner’s alone, with a plate from confirmation to a d
       bookingId: id,
       status: 'pending',
       totalOre: 6600,
+      refundableOre: 6600,
       driver: { id: driver.id, displayName: 'Dina' },
       vehicle: { lengthCm: 450, heightCm: 160 },
       clash: null,

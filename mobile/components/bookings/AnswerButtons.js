@@ -7,9 +7,11 @@ import { showDone } from '../../utils/feedback';
 import Button from '../ui/Button';
 import ConfirmModal from '../ui/ConfirmModal';
 import Stack from '../ui/Stack';
+import { cancelOutcome } from './cancelOutcome';
 
 /** The owner's Accept and Reject for a pending booking. */
-export default function AnswerButtons({ booking: { id, totalOre } }) {
+export default function AnswerButtons({ booking }) {
+  const { id, refundableOre } = booking;
   const { t } = useTranslation();
   const { money } = useFormat();
   const [act] = useActOnBookingMutation();
@@ -34,8 +36,8 @@ export default function AnswerButtons({ booking: { id, totalOre } }) {
         <ConfirmModal
           destructive
           title={t('bookings.rejectTitle')}
-          message={t(totalOre ? 'bookings.cancel.driverGets' : 'bookings.cancel.driverTold', {
-            amount: money(totalOre),
+          message={t(`bookings.cancel.${cancelOutcome(booking, refundableOre)}`, {
+            amount: money(refundableOre),
           })}
           confirmTitle={t('bookings.rejectConfirm')}
           onConfirm={() => act({ id, action: 'reject' }).unwrap()}

@@ -17,8 +17,10 @@ export default function ClashModal({ clashes, onAnswer }) {
   const count = toCancel.length;
   const handleClose = () => onAnswer(null);
 
-  const cancelLabel = ({ totalOre }) =>
-    totalOre > 0 ? t('owner.clash.refund', { amount: money(totalOre) }) : t('owner.clash.cancel');
+  const cancelLabel = ({ refundableOre }) =>
+    refundableOre > 0
+      ? t('owner.clash.refund', { amount: money(refundableOre) })
+      : t('owner.clash.cancel');
   const handleTick = (visit, isTicked) =>
     setToCancel(isTicked ? [...toCancel, visit] : toCancel.filter((other) => other !== visit));
 

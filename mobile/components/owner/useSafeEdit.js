@@ -20,8 +20,8 @@ export function useSafeEdit() {
 
   async function cancelAll(visits) {
     const answers = await Promise.all(
-      visits.map(({ bookingId, totalOre }) =>
-        actOnBooking({ id: bookingId, action: 'cancel', expectedRefundOre: totalOre }),
+      visits.map(({ bookingId, refundableOre }) =>
+        actOnBooking({ id: bookingId, action: 'cancel', expectedRefundOre: refundableOre }),
       ),
     );
     return answers.every((answer) => !answer.error);

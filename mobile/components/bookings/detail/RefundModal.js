@@ -3,11 +3,11 @@ import { useFormat } from '../../../hooks/useFormat';
 import { useActOnBookingMutation } from '../../../store/bookingsApi';
 import ConfirmModal from '../../ui/ConfirmModal';
 
-export default function RefundModal({ booking: { id, totalOre, rentOre }, onClose }) {
+export default function RefundModal({ booking: { id, refundableOre, rentOre }, onClose }) {
   const { t } = useTranslation();
   const { money } = useFormat();
   const [act] = useActOnBookingMutation();
-  const amounts = { total: money(totalOre), rent: money(rentOre) };
+  const amounts = { total: money(refundableOre), rent: money(Math.min(rentOre, refundableOre)) };
   return (
     <ConfirmModal
       title={t('bookings.actions.refund')}
