@@ -9,6 +9,8 @@ export default function FlashMessages() {
     <FlashMessage
       position="top"
       floating
+      // The end of one message's exit would wipe out a message that came during it.
+      animated={false}
       duration={3000}
       statusBarHeight={top}
       style={styles.message}
